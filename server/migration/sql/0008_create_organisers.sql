@@ -1,0 +1,4 @@
+CREATE TABLE organisers (
+    email text PRIMARY KEY,
+    created_at timestamptz NOT NULL
+);

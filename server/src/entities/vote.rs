@@ -1,0 +1,50 @@
+use sea_orm::entity::prelude::*;
+use time::OffsetDateTime;
+
+use super::enums::BoothSize;
+
+#[derive(Clone, Debug, PartialEq, DeriveEntityModel)]
+#[sea_orm(table_name = "votes")]
+pub struct Model {
+    #[sea_orm(primary_key, auto_increment = false)]
+    pub id: Uuid,
+    pub user_id: Uuid,
+    pub event_id: Uuid,
+    pub booth_size: BoothSize,
+    pub exhibitor_id: Uuid,
+    pub cast_at: OffsetDateTime,
+}
+
+#[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]
+pub enum Relation {
+    #[sea_orm(belongs_to = "super::user::Entity", from = "Column::UserId", to = "super::user::Column::Id")]
+    User,
+    #[sea_orm(belongs_to = "super::event::Entity", from = "Column::EventId", to = "super::event::Column::Id")]
+    Event,
+    #[sea_orm(
+        belongs_to = "super::exhibitor::Entity",
+        from = "Column::ExhibitorId",
+        to = "super::exhibitor::Column::Id"
+    )]
+    Exhibitor,
+}
+
+impl Related<super::user::Entity> for Entity {
+    fn to() -> RelationDef {
+        Relation::User.def()
+    }
+}
+
+impl Related<super::event::Entity> for Entity {
+    fn to() -> RelationDef {
+        Relation::Event.def()
+    }
+}
+
+impl Related<super::exhibitor::Entity> for Entity {
+    fn to() -> RelationDef {
+        Relation::Exhibitor.def()
+    }
+}
+
+impl ActiveModelBehavior for ActiveModel {}
