@@ -1,0 +1,9 @@
+//! Request extractors. Every rejection is an `AppError`.
+
+mod auth_user;
+mod client_address;
+mod validated;
+
+pub use auth_user::AuthUser;
+pub use client_address::ClientAddress;
+pub use validated::{MAX_JSON_BODY_BYTES, ValidatedJson, ValidatedPath, ValidatedQuery};

@@ -1,0 +1,77 @@
+//! The revision protocol that every write to an event or its content follows.
+//!
+//! The event row stays locked until the transaction ends, so revisions become visible in order and a
+//! client that syncs from a revision misses no row. Timestamps and sequences do not give that guarantee.
+
+use sea_orm::ActiveValue::{Set, Unchanged};
+use sea_orm::{ActiveModelTrait, DatabaseTransaction, EntityTrait, QuerySelect};
+use time::OffsetDateTime;
+use uuid::Uuid;
+
+use crate::entities::{event, session, tombstone};
+use crate::error::AppError;
+
+/// A stored session before and after a change. `after` is `None` for a deletion.
+pub struct SessionUpdate {
+    pub before: session::Model,
+    pub after: Option<session::Model>,
+}
+
+#[must_use = "call `finish` before the transaction commits"]
+pub struct ContentChange<'a> {
+    pub transaction: &'a DatabaseTransaction,
+    /// The event as it was when the lock was acquired.
+    pub event: event::Model,
+    pub now: OffsetDateTime,
+    has_changed_rows: bool,
+    session_updates: Vec<SessionUpdate>,
+}
+
+impl<'a> ContentChange<'a> {
+    pub async fn begin(
+        transaction: &'a DatabaseTransaction,
+        event_id: Uuid,
+        now: OffsetDateTime,
+    ) -> Result<Self, AppError> {
+        // FOR NO KEY UPDATE does not block the foreign key checks of concurrent registrations and votes.
+        let event = event::Entity::find_by_id(event_id)
+            .lock(sea_orm::sea_query::LockType::NoKeyUpdate)
+            .one(transaction)
+            .await?
+            .ok_or_else(|| AppError::not_found("event_not_found", "This event does not exist."))?;
+        Ok(Self { transaction, event, now, has_changed_rows: false, session_updates: Vec::new() })
+    }
+
+    /// Returns the revision to store in a changed row. Without a call, the event's revision stays as it is.
+    pub fn claim_revision(&mut self) -> i64 {
+        self.has_changed_rows = true;
+        self.event.revision + 1
+    }
+
+    pub fn record_session_update(&mut self, update: SessionUpdate) {
+        self.session_updates.push(update);
+    }
+
+    /// Leaves a tombstone for the deleted content row `id`.
+    pub async fn record_deletion(&mut self, id: Uuid) -> Result<(), AppError> {
+        let revision = self.claim_revision();
+        let tombstone =
+            tombstone::ActiveModel { id: Set(id), event_id: Set(self.event.id), revision: Set(revision) };
+        tombstone.insert(self.transaction).await?;
+        Ok(())
+    }
+
+    pub async fn finish(self) -> Result<(), AppError> {
+        if !self.has_changed_rows {
+            return Ok(());
+        }
+        let revision = self.event.revision + 1;
+        let update = event::ActiveModel {
+            id: Unchanged(self.event.id),
+            revision: Set(revision),
+            ..Default::default()
+        };
+        update.update(self.transaction).await?;
+        Ok(())
+    }
+}
