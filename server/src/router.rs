@@ -19,11 +19,11 @@ use utoipa::openapi::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
-use crate::api;
 use crate::config::ServeConfig;
 use crate::error::AppError;
 use crate::extractors::MAX_JSON_BODY_BYTES;
 use crate::state::AppState;
+use crate::{api, back_office};
 
 const MIN_COMPRESSED_BODY_BYTES: u16 = 1024;
 const CORS_MAX_AGE: Duration = Duration::from_secs(3600);
@@ -47,6 +47,7 @@ pub fn create_router(state: AppState) -> Router {
 
     Router::from(create_api_router())
         .layer(DefaultBodyLimit::max(MAX_JSON_BODY_BYTES))
+        .merge(back_office::create_router(&state))
         .fallback(api::error::reject_unknown_route)
         .method_not_allowed_fallback(api::error::reject_unknown_method)
         .layer(middleware)
@@ -77,6 +78,19 @@ fn create_api_router() -> OpenApiRouter<AppState> {
         .routes(routes!(api::registrations::update_registration, api::registrations::cancel_registration))
         .routes(routes!(api::schedule::list_schedule_items))
         .routes(routes!(api::schedule::star_session, api::schedule::unstar_session))
+        .merge(api::images::create_routes())
+        .merge(api::preferred_exhibitors::create_routes())
+        .merge(api::votes::create_routes())
+        .merge(api::account::create_routes())
+        .merge(api::badges::create_routes())
+        .merge(api::check_ins::create_routes())
+        .merge(api::attendance::create_routes())
+        .merge(api::roster::create_routes())
+        .merge(api::connections::create_routes())
+        .merge(api::leads::create_routes())
+        .merge(api::meetings::create_routes())
+        .merge(api::sync::create_routes())
+        .merge(api::live::create_routes())
 }
 
 /// Records the route template, because the URI can contain a badge token.

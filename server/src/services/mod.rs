@@ -1,14 +1,33 @@
 //! Business rules and transactions, shared by the API, the back office, the importer and the jobs.
 
+pub mod account_deletion;
+pub mod attendance;
 pub mod auth_sessions;
+pub mod badges;
+pub mod check_ins;
+pub mod cleanup;
+pub mod connections;
 pub mod content_change;
+pub mod content_editing;
 pub mod event_time;
+pub mod images;
+pub mod leads;
+pub mod meetings;
+pub mod notices;
+pub mod organisers;
+pub mod preferred_exhibitors;
 pub mod published_content;
 pub mod rate_limits;
+pub mod registration_desk;
 pub mod registrations;
+pub mod reports;
 pub mod roles;
+pub mod roster;
 pub mod schedule;
 pub mod settings;
 pub mod sign_in_codes;
 pub mod signing_keys;
+pub mod staff;
+pub mod sync;
 pub mod users;
+pub mod votes;
