@@ -10,6 +10,7 @@ pub mod lead;
 pub mod lead_note;
 pub mod meeting_slot;
 pub mod organiser;
+pub mod organiser_auth_session;
 pub mod preferred_exhibitor;
 pub mod rate_limit_counter;
 pub mod registration;
