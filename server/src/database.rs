@@ -3,6 +3,7 @@
 use std::time::Duration;
 
 use anyhow::{anyhow, ensure};
+use apalis_postgres::PostgresStorage;
 use migration::{Migrator, MigratorTrait};
 use sea_orm::{ConnectOptions, ConnectionTrait, Database, DatabaseConnection, TransactionTrait};
 
@@ -28,6 +29,8 @@ pub async fn run_migrations(db: &DatabaseConnection) -> anyhow::Result<()> {
     lock_transaction
         .execute_unprepared("SELECT pg_advisory_xact_lock(hashtext('cuspid_migrations'))")
         .await?;
+    // The job queue comes first, so that `require_current_schema` also proves that it exists.
+    PostgresStorage::setup(db.get_postgres_connection_pool()).await?;
     Migrator::up(db, None).await?;
     lock_transaction.commit().await?;
     Ok(())

@@ -1,1 +1,37 @@
+//! Announces changes to every server instance through PostgreSQL's `NOTIFY`.
+//! Inside a transaction, an announcement is delivered on commit and discarded on rollback.
 
+use sea_orm::{ConnectionTrait, DbBackend, Statement};
+use serde::{Deserialize, Serialize};
+use uuid::Uuid;
+
+use crate::error::AppError;
+
+const CHANNEL: &str = "cuspid_changes";
+
+#[derive(Serialize, Deserialize)]
+enum Change {
+    Content { event_id: Uuid, revision: i64 },
+    User { user_id: Uuid },
+}
+
+pub async fn notify_content_changed(
+    db: &impl ConnectionTrait,
+    event_id: Uuid,
+    revision: i64,
+) -> Result<(), AppError> {
+    send_notification(db, &Change::Content { event_id, revision }).await
+}
+
+/// Makes the open apps of `user_id` refetch their own data, and closes the sockets of revoked tokens.
+pub async fn notify_user_changed(db: &impl ConnectionTrait, user_id: Uuid) -> Result<(), AppError> {
+    send_notification(db, &Change::User { user_id }).await
+}
+
+async fn send_notification(db: &impl ConnectionTrait, change: &Change) -> Result<(), AppError> {
+    let payload = serde_json::to_string(change).map_err(AppError::internal)?;
+    let values = [CHANNEL.into(), payload.into()];
+    db.execute_raw(Statement::from_sql_and_values(DbBackend::Postgres, "SELECT pg_notify($1, $2)", values))
+        .await?;
+    Ok(())
+}

@@ -10,6 +10,7 @@ use uuid::Uuid;
 
 use crate::entities::{event, session, tombstone};
 use crate::error::AppError;
+use crate::gateways::change_notifications;
 
 /// A stored session before and after a change. `after` is `None` for a deletion.
 pub struct SessionUpdate {
@@ -52,6 +53,13 @@ impl<'a> ContentChange<'a> {
         self.session_updates.push(update);
     }
 
+    /// Call before deleting `session`, because its stars are deleted with it. Leaves its tombstone.
+    pub async fn record_session_deletion(&mut self, session: session::Model) -> Result<(), AppError> {
+        self.record_deletion(session.id).await?;
+        self.record_session_update(SessionUpdate { before: session, after: None });
+        Ok(())
+    }
+
     /// Leaves a tombstone for the deleted content row `id`.
     pub async fn record_deletion(&mut self, id: Uuid) -> Result<(), AppError> {
         let revision = self.claim_revision();
@@ -72,6 +80,6 @@ impl<'a> ContentChange<'a> {
             ..Default::default()
         };
         update.update(self.transaction).await?;
-        Ok(())
+        change_notifications::notify_content_changed(self.transaction, self.event.id, revision).await
     }
 }

@@ -3,6 +3,7 @@ mod assertions;
 mod database;
 mod factories;
 mod fakes;
+mod jobs;
 mod user;
 
 pub use app::TestApp;
