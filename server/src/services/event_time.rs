@@ -48,3 +48,15 @@ pub fn to_timestamp(instant: OffsetDateTime) -> Result<Timestamp, AppError> {
 pub fn from_timestamp(timestamp: Timestamp) -> Result<OffsetDateTime, AppError> {
     OffsetDateTime::from_unix_timestamp(timestamp.as_second()).map_err(AppError::internal)
 }
+
+/// Returns the first instant after the event's last day.
+pub fn get_end_time(event: &event::Model) -> Result<OffsetDateTime, AppError> {
+    let last_day = to_timestamp(event.end_date.midnight().assume_utc())?.to_zoned(TimeZone::UTC).date();
+    let next_day = last_day.tomorrow().map_err(AppError::internal)?;
+    from_timestamp(next_day.to_zoned(get_time_zone(event)?).map_err(AppError::internal)?.timestamp())
+}
+
+/// Returns the time of a queued scan: `occurred_at`, unless it is absent or after `now`.
+pub fn cap_occurred_at(occurred_at: Option<OffsetDateTime>, now: OffsetDateTime) -> OffsetDateTime {
+    occurred_at.map_or(now, |occurred_at| occurred_at.min(now))
+}
