@@ -51,9 +51,9 @@ pub fn from_timestamp(timestamp: Timestamp) -> Result<OffsetDateTime, AppError> 
 
 /// Returns the first instant after the event's last day.
 pub fn get_end_time(event: &event::Model) -> Result<OffsetDateTime, AppError> {
-    let last_day = to_timestamp(event.end_date.midnight().assume_utc())?.to_zoned(TimeZone::UTC).date();
-    let next_day = last_day.tomorrow().map_err(AppError::internal)?;
-    from_timestamp(next_day.to_zoned(get_time_zone(event)?).map_err(AppError::internal)?.timestamp())
+    let midnight_as_utc = to_timestamp(event.end_date.midnight().assume_utc() + Duration::DAY)?;
+    let midnight = TimeZone::UTC.to_datetime(midnight_as_utc);
+    from_timestamp(get_time_zone(event)?.to_timestamp(midnight).map_err(AppError::internal)?)
 }
 
 /// Returns the time of a queued scan: `occurred_at`, unless it is absent or after `now`.
