@@ -20,3 +20,11 @@ CREATE TABLE registrations (
     CHECK ((status = 'checkedIn') = (checked_in_at IS NOT NULL))
 );
 CREATE INDEX ON registrations (event_id, updated_at);
+
+-- Tells a kiosk that fetches only changed roster rows that an account deletion removed a registration.
+CREATE TABLE deleted_registrations (
+    id uuid PRIMARY KEY,
+    event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+    deleted_at timestamptz NOT NULL
+);
+CREATE INDEX ON deleted_registrations (event_id, deleted_at);
