@@ -57,6 +57,14 @@ pub struct ServeConfig {
     #[arg(long, env, hide_env_values = true)]
     pub push_relay_url: Option<Url>,
 
+    /// Bundle identifier of the iOS app, which APNs requires as the topic of a push
+    #[arg(long, env, default_value = "au.com.cuspid.app")]
+    pub ios_bundle_id: String,
+
+    /// Interval between heartbeats on /live; keep it below the idle timeout of any proxy
+    #[arg(long, env, default_value_t = 25, value_parser = clap::value_parser!(u16).range(1..))]
+    pub live_heartbeat_seconds: u16,
+
     /// Comma-separated browser origins that may call the API
     #[arg(long, env, value_delimiter = ',', value_parser = |origin: &str| HeaderValue::from_str(origin.trim()))]
     pub cors_origins: Vec<HeaderValue>,
@@ -69,7 +77,7 @@ pub struct ServeConfig {
     #[arg(long, env, default_value_t = 600)]
     pub codes_per_address_per_minute: i32,
 
-    /// Time after which a request is answered with 503
+    /// Time after which a request is answered with 503, and a WebSocket without a token is closed
     #[arg(long, env, default_value_t = 14)]
     pub request_timeout_seconds: u64,
 }

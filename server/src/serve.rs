@@ -2,21 +2,28 @@
 
 use std::net::SocketAddr;
 use std::sync::Arc;
+use std::time::Duration;
 
 use anyhow::Context;
 use axum::serve::ListenerExt;
-use tokio::net::TcpListener;
+use tokio::net::{TcpListener, TcpSocket};
 use tokio::signal::unix::{SignalKind, signal};
 use tracing_subscriber::EnvFilter;
 use tracing_subscriber::filter::LevelFilter;
 
 use crate::config::ServeConfig;
+use crate::gateways::change_notifications::ChangeListener;
 use crate::gateways::clock::SystemClock;
 use crate::gateways::mail::SmtpMailer;
 use crate::state::AppState;
-use crate::{database, router};
+use crate::{database, jobs, router};
 
-/// Serves until SIGINT or SIGTERM, then completes the requests in progress.
+/// Every open app connects at once after a change, which overflows the default backlog.
+const LISTEN_BACKLOG: u32 = 4096;
+/// Longer than any job. A job that is interrupted runs again.
+const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(25);
+
+/// Serves until SIGINT or SIGTERM, then completes the requests and jobs in progress.
 pub async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
     initialise_logging();
     let shutdown_signal = listen_for_shutdown()?;
@@ -25,9 +32,10 @@ pub async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
     database::require_current_schema(&state.db).await?;
 
     let bind_address = state.config.bind_address;
-    let listener = TcpListener::bind(bind_address)
-        .await
-        .with_context(|| format!("cannot bind BIND_ADDRESS {bind_address}"))?;
+    let listener =
+        bind_listener(bind_address).with_context(|| format!("cannot bind BIND_ADDRESS {bind_address}"))?;
+    start_change_listener(&state).await?;
+    jobs::start_workers(&state);
     tracing::info!(address = %listener.local_addr()?, "listening");
     let listener = listener.tap_io(|stream| {
         if let Err(error) = stream.set_nodelay(true) {
@@ -35,9 +43,32 @@ pub async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
         }
     });
 
-    let service = router::create_router(state).into_make_service_with_connect_info::<SocketAddr>();
+    let service = router::create_router(state.clone()).into_make_service_with_connect_info::<SocketAddr>();
     axum::serve(listener, service).with_graceful_shutdown(shutdown_signal).await?;
+    tokio::time::timeout(SHUTDOWN_TIMEOUT, state.shutdown.stop_tasks())
+        .await
+        .with_context(|| format!("background tasks did not stop within {SHUTDOWN_TIMEOUT:?}"))
+}
+
+/// Feeds `state.change_hub` until shutdown. Returns when `LISTEN` is active.
+pub async fn start_change_listener(state: &AppState) -> anyhow::Result<()> {
+    let listener = ChangeListener::connect(&state.config.database.database_url).await?;
+    let state = state.clone();
+    let mut shutdown_guard = state.shutdown.create_guard();
+    tokio::spawn(async move {
+        tokio::select! {
+            () = listener.forward_changes(&state.change_hub) => {}
+            () = shutdown_guard.wait_for_shutdown() => {}
+        }
+    });
     Ok(())
+}
+
+fn bind_listener(address: SocketAddr) -> std::io::Result<TcpListener> {
+    let socket = if address.is_ipv4() { TcpSocket::new_v4()? } else { TcpSocket::new_v6()? };
+    socket.set_reuseaddr(true)?;
+    socket.bind(address)?;
+    socket.listen(LISTEN_BACKLOG)
 }
 
 fn initialise_logging() {

@@ -5,12 +5,16 @@ use std::sync::Arc;
 
 use object_store::ObjectStore;
 use sea_orm::DatabaseConnection;
+use tokio::sync::watch;
 
 use crate::config::ServeConfig;
 use crate::database;
+use crate::gateways::change_notifications::ChangeHub;
 use crate::gateways::clock::Clock;
 use crate::gateways::mail::Mailer;
+use crate::gateways::push_relay::PushRelay;
 use crate::gateways::storage;
+use crate::services::published_content::cache::ContentCache;
 use crate::services::signing_keys::SigningKeys;
 
 /// axum clones the state for every request, so all of it is behind one `Arc`.
@@ -24,6 +28,10 @@ pub struct Dependencies {
     pub clock: Arc<dyn Clock>,
     pub mailer: Arc<dyn Mailer>,
     pub storage: Arc<dyn ObjectStore>,
+    pub push_relay: Option<PushRelay>,
+    pub content_cache: ContentCache,
+    pub change_hub: ChangeHub,
+    pub shutdown: Shutdown,
 }
 
 impl AppState {
@@ -34,8 +42,20 @@ impl AppState {
     ) -> anyhow::Result<Self> {
         let keys = SigningKeys::new(&config.jwt_secret)?;
         let storage = storage::open_store(&config.storage)?;
+        let push_relay = PushRelay::from_config(&config)?;
         let db = database::connect_pool(&config.database).await?;
-        Ok(Self(Arc::new(Dependencies { config, db, keys, clock, mailer, storage })))
+        Ok(Self(Arc::new(Dependencies {
+            config,
+            db,
+            keys,
+            clock,
+            mailer,
+            storage,
+            push_relay,
+            content_cache: ContentCache::default(),
+            change_hub: ChangeHub::default(),
+            shutdown: Shutdown::default(),
+        })))
     }
 }
 
@@ -44,5 +64,32 @@ impl Deref for AppState {
 
     fn deref(&self) -> &Dependencies {
         &self.0
+    }
+}
+
+/// Stops the tasks that axum's graceful shutdown does not cover: WebSockets, the listener and the workers.
+#[derive(Default)]
+pub struct Shutdown(watch::Sender<bool>);
+
+/// A task holds its guard until it has finished.
+#[derive(Clone)]
+pub struct ShutdownGuard(watch::Receiver<bool>);
+
+impl Shutdown {
+    pub fn create_guard(&self) -> ShutdownGuard {
+        ShutdownGuard(self.0.subscribe())
+    }
+
+    /// Signals shutdown, then waits until every guard has been dropped.
+    pub async fn stop_tasks(&self) {
+        self.0.send_replace(true);
+        self.0.closed().await;
+    }
+}
+
+impl ShutdownGuard {
+    pub async fn wait_for_shutdown(&mut self) {
+        // An error means that the state was dropped, which is also a reason to stop.
+        let _ = self.0.wait_for(|is_shutting_down| *is_shutting_down).await;
     }
 }

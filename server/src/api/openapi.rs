@@ -5,9 +5,12 @@ use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
 use utoipa::openapi::{self, Content, Ref, ResponseBuilder};
 
 use super::error::ErrorBody;
+use super::live::messages::{ClientMessage, ServerMessage};
+use crate::services::notices::PushData;
 
+/// Lists the schemas that no operation refers to.
 #[derive(OpenApi)]
-#[openapi(info(title = "Cuspid API"), security(("bearer" = [])), components(schemas(ErrorBody)))]
+#[openapi(info(title = "Cuspid API"), security(("bearer" = [])), components(schemas(ErrorBody, ClientMessage, ServerMessage, PushData)))]
 struct BaseDocument;
 
 /// Adds the title, the bearer scheme and the error response to the `operations` collected from the handlers.

@@ -1,9 +1,9 @@
 //! Signed-in devices.
 
-use sea_orm::ActiveValue::{Set, Unchanged};
+use sea_orm::ActiveValue::Set;
 use sea_orm::{
-    ActiveModelTrait, ColumnTrait, ConnectionTrait, DatabaseTransaction, EntityTrait, QueryFilter,
-    QuerySelect,
+    ActiveModelTrait, ColumnTrait, ConnectionTrait, DatabaseConnection, DatabaseTransaction, DbBackend,
+    DerivePartialModel, EntityTrait, QueryFilter, QuerySelect, Statement, TransactionTrait,
 };
 use time::{Duration, OffsetDateTime};
 use uuid::Uuid;
@@ -11,6 +11,7 @@ use uuid::Uuid;
 use crate::entities::auth_session::{ActiveModel, Column, Entity};
 use crate::entities::enums::PushPlatform;
 use crate::error::AppError;
+use crate::gateways::change_notifications;
 
 /// People register months before a show and return each year; they must not meet a sign-in form at the door.
 pub const IDLE_TIMEOUT: Duration = Duration::days(400);
@@ -20,6 +21,14 @@ const LAST_USED_RESOLUTION: Duration = Duration::DAY;
 pub struct PushRegistration {
     pub token: String,
     pub platform: PushPlatform,
+}
+
+#[derive(DerivePartialModel)]
+#[sea_orm(entity = "Entity")]
+pub struct PushDevice {
+    pub user_id: Uuid,
+    pub push_token: String,
+    pub push_platform: PushPlatform,
 }
 
 /// Returns the id of the new `AuthSession`.
@@ -63,9 +72,15 @@ pub async fn authenticate_user(
     Ok(user_id)
 }
 
-pub async fn revoke_auth_session(db: &impl ConnectionTrait, auth_session_id: Uuid) -> Result<(), AppError> {
-    Entity::delete_by_id(auth_session_id).exec(db).await?;
-    Ok(())
+/// Also closes the device's WebSocket, on whichever instance holds it.
+pub async fn revoke_auth_session(db: &DatabaseConnection, auth_session_id: Uuid) -> Result<(), AppError> {
+    let transaction = db.begin().await?;
+    if let Some(auth_session) =
+        Entity::delete_by_id(auth_session_id).exec_with_returning(&transaction).await?
+    {
+        change_notifications::notify_user_changed(&transaction, auth_session.user_id).await?;
+    }
+    Ok(transaction.commit().await?)
 }
 
 /// Sets or clears the push token. A token that another `AuthSession` holds is moved from it.
@@ -77,15 +92,37 @@ pub async fn set_push_registration(
     let (token, platform) =
         registration.map(|registration| (registration.token, registration.platform)).unzip();
     if let Some(token) = &token {
-        let cleared = ActiveModel { push_token: Set(None), push_platform: Set(None), ..Default::default() };
-        Entity::update_many().set(cleared).filter(Column::PushToken.eq(token)).exec(transaction).await?;
+        // Without the lock, concurrent registrations of one token violate its unique constraint.
+        let lock_sql = "SELECT pg_advisory_xact_lock(hashtext('push_token'), hashtext($1))";
+        transaction
+            .execute_raw(Statement::from_sql_and_values(DbBackend::Postgres, lock_sql, [token.into()]))
+            .await?;
+        clear_push_tokens(transaction, &[token]).await?;
     }
-    let update = ActiveModel {
-        id: Unchanged(auth_session_id),
-        push_token: Set(token),
-        push_platform: Set(platform),
-        ..Default::default()
-    };
-    update.update(transaction).await?;
+    let update = ActiveModel { push_token: Set(token), push_platform: Set(platform), ..Default::default() };
+    Entity::update_many().set(update).filter(Column::Id.eq(auth_session_id)).exec(transaction).await?;
+    Ok(())
+}
+
+pub async fn list_push_devices(
+    db: &impl ConnectionTrait,
+    user_ids: &[Uuid],
+) -> Result<Vec<PushDevice>, AppError> {
+    let devices = Entity::find()
+        .filter(Column::UserId.eq_any(user_ids.to_vec()))
+        .filter(Column::PushToken.is_not_null());
+    Ok(devices.into_partial_model().all(db).await?)
+}
+
+pub async fn clear_push_tokens(db: &impl ConnectionTrait, tokens: &[&str]) -> Result<(), AppError> {
+    if tokens.is_empty() {
+        return Ok(());
+    }
+    let cleared = ActiveModel { push_token: Set(None), push_platform: Set(None), ..Default::default() };
+    Entity::update_many()
+        .set(cleared)
+        .filter(Column::PushToken.is_in(tokens.iter().copied()))
+        .exec(db)
+        .await?;
     Ok(())
 }

@@ -8,9 +8,10 @@ use sea_orm::{ActiveModelTrait, DatabaseTransaction, EntityTrait, QuerySelect};
 use time::OffsetDateTime;
 use uuid::Uuid;
 
+use super::notices::program_changes::{ProgramChangeJob, SessionChange, detect_session_change};
 use crate::entities::{event, session, tombstone};
 use crate::error::AppError;
-use crate::gateways::change_notifications;
+use crate::gateways::{change_notifications, job_queue};
 
 /// A stored session before and after a change. `after` is `None` for a deletion.
 pub struct SessionUpdate {
@@ -25,7 +26,7 @@ pub struct ContentChange<'a> {
     pub event: event::Model,
     pub now: OffsetDateTime,
     has_changed_rows: bool,
-    session_updates: Vec<SessionUpdate>,
+    session_changes: Vec<SessionChange>,
 }
 
 impl<'a> ContentChange<'a> {
@@ -40,7 +41,7 @@ impl<'a> ContentChange<'a> {
             .one(transaction)
             .await?
             .ok_or_else(|| AppError::not_found("event_not_found", "This event does not exist."))?;
-        Ok(Self { transaction, event, now, has_changed_rows: false, session_updates: Vec::new() })
+        Ok(Self { transaction, event, now, has_changed_rows: false, session_changes: Vec::new() })
     }
 
     /// Returns the revision to store in a changed row. Without a call, the event's revision stays as it is.
@@ -49,15 +50,18 @@ impl<'a> ContentChange<'a> {
         self.event.revision + 1
     }
 
+    /// `finish` notifies the users who starred the session, if its time, room or status changed.
     pub fn record_session_update(&mut self, update: SessionUpdate) {
-        self.session_updates.push(update);
+        self.session_changes.extend(detect_session_change(&update.before, update.after.as_ref(), self.now));
     }
 
     /// Call before deleting `session`, because its stars are deleted with it. Leaves its tombstone.
     pub async fn record_session_deletion(&mut self, session: session::Model) -> Result<(), AppError> {
-        self.record_deletion(session.id).await?;
-        self.record_session_update(SessionUpdate { before: session, after: None });
-        Ok(())
+        if let Some(mut change) = detect_session_change(&session, None, self.now) {
+            change.capture_recipients(self.transaction).await?;
+            self.session_changes.push(change);
+        }
+        self.record_deletion(session.id).await
     }
 
     /// Leaves a tombstone for the deleted content row `id`.
@@ -69,6 +73,7 @@ impl<'a> ContentChange<'a> {
         Ok(())
     }
 
+    /// Stores the new revision, announces it and enqueues the notices. All take effect on commit.
     pub async fn finish(self) -> Result<(), AppError> {
         if !self.has_changed_rows {
             return Ok(());
@@ -79,7 +84,16 @@ impl<'a> ContentChange<'a> {
             revision: Set(revision),
             ..Default::default()
         };
-        update.update(self.transaction).await?;
-        change_notifications::notify_content_changed(self.transaction, self.event.id, revision).await
+        let event = update.update(self.transaction).await?;
+
+        if event.is_published && !self.session_changes.is_empty() {
+            let job = ProgramChangeJob { event_id: event.id, changes: self.session_changes };
+            job_queue::enqueue_jobs(self.transaction, &[job]).await?;
+        }
+        // Open apps also need to learn that an event was unpublished.
+        if event.is_published || self.event.is_published {
+            change_notifications::notify_content_changed(self.transaction, event.id, revision).await?;
+        }
+        Ok(())
     }
 }

@@ -1,21 +1,21 @@
 //! The four content lists of an event.
 
+pub mod cached_response;
 pub mod types;
 
-use axum::Json;
 use axum::extract::{FromRequestParts, State};
-use axum::http::{HeaderMap, StatusCode};
-use axum::response::{IntoResponse, Response};
-use axum_extra::TypedHeader;
-use axum_extra::headers::{ETag, HeaderMapExt, IfNoneMatch};
+use axum::http::HeaderMap;
+use axum::response::Response;
+use cached_response::create_cached_response;
 use serde::Serialize;
-use types::{ExhibitorResponse, SessionResponse, SpeakerResponse, SponsorResponse};
+use types::{ExhibitorResponse, SessionResponse, SpeakerResponse, SponsorResponse, convert_rows};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::error::AppError;
 use crate::extractors::{AuthUser, ValidatedPath};
 use crate::services::published_content;
+use crate::services::published_content::cache::{CacheKey, Resource};
 use crate::state::AppState;
 
 #[derive(FromRequestParts)]
@@ -27,10 +27,17 @@ pub struct ContentRequest {
     headers: HeaderMap,
 }
 
+impl ContentRequest {
+    async fn get_cache_key(&self, state: &AppState, resource: Resource) -> Result<CacheKey, AppError> {
+        let revision = published_content::get_revision(&state.db, self.event_id).await?;
+        Ok(CacheKey { event_id: self.event_id, revision, resource })
+    }
+}
+
 #[derive(Serialize, ToSchema)]
-struct ContentList<T> {
+struct SessionList {
     revision: i64,
-    items: Vec<T>,
+    items: Vec<SessionResponse>,
 }
 
 /// List the event's sessions
@@ -38,14 +45,24 @@ struct ContentList<T> {
     get,
     path = "/events/{id}/sessions",
     params(("id" = Uuid, Path)),
-    responses((status = OK, body = ContentList<SessionResponse>), (status = NOT_MODIFIED))
+    responses((status = OK, body = SessionList), (status = NOT_MODIFIED))
 )]
 pub async fn list_sessions(
     State(state): State<AppState>,
     request: ContentRequest,
 ) -> Result<Response, AppError> {
-    let rows = published_content::list_sessions(&state.db, request.event_id);
-    respond_with_list::<SessionResponse, _>(&state, &request, rows).await
+    let key = request.get_cache_key(&state, Resource::Sessions).await?;
+    let list = async {
+        let rows = published_content::list_sessions(&state.db, key.event_id).await?;
+        Ok(SessionList { revision: key.revision, items: convert_rows(rows) })
+    };
+    create_cached_response(&state, &request.headers, key, list).await
+}
+
+#[derive(Serialize, ToSchema)]
+struct SpeakerList {
+    revision: i64,
+    items: Vec<SpeakerResponse>,
 }
 
 /// List the event's speakers
@@ -53,14 +70,24 @@ pub async fn list_sessions(
     get,
     path = "/events/{id}/speakers",
     params(("id" = Uuid, Path)),
-    responses((status = OK, body = ContentList<SpeakerResponse>), (status = NOT_MODIFIED))
+    responses((status = OK, body = SpeakerList), (status = NOT_MODIFIED))
 )]
 pub async fn list_speakers(
     State(state): State<AppState>,
     request: ContentRequest,
 ) -> Result<Response, AppError> {
-    let rows = published_content::list_speakers(&state.db, request.event_id);
-    respond_with_list::<SpeakerResponse, _>(&state, &request, rows).await
+    let key = request.get_cache_key(&state, Resource::Speakers).await?;
+    let list = async {
+        let rows = published_content::list_speakers(&state.db, key.event_id).await?;
+        Ok(SpeakerList { revision: key.revision, items: convert_rows(rows) })
+    };
+    create_cached_response(&state, &request.headers, key, list).await
+}
+
+#[derive(Serialize, ToSchema)]
+struct ExhibitorList {
+    revision: i64,
+    items: Vec<ExhibitorResponse>,
 }
 
 /// List the event's exhibitors
@@ -68,14 +95,24 @@ pub async fn list_speakers(
     get,
     path = "/events/{id}/exhibitors",
     params(("id" = Uuid, Path)),
-    responses((status = OK, body = ContentList<ExhibitorResponse>), (status = NOT_MODIFIED))
+    responses((status = OK, body = ExhibitorList), (status = NOT_MODIFIED))
 )]
 pub async fn list_exhibitors(
     State(state): State<AppState>,
     request: ContentRequest,
 ) -> Result<Response, AppError> {
-    let rows = published_content::list_exhibitors(&state.db, request.event_id);
-    respond_with_list::<ExhibitorResponse, _>(&state, &request, rows).await
+    let key = request.get_cache_key(&state, Resource::Exhibitors).await?;
+    let list = async {
+        let rows = published_content::list_exhibitors(&state.db, key.event_id).await?;
+        Ok(ExhibitorList { revision: key.revision, items: convert_rows(rows) })
+    };
+    create_cached_response(&state, &request.headers, key, list).await
+}
+
+#[derive(Serialize, ToSchema)]
+struct SponsorList {
+    revision: i64,
+    items: Vec<SponsorResponse>,
 }
 
 /// List the event's sponsors
@@ -83,27 +120,16 @@ pub async fn list_exhibitors(
     get,
     path = "/events/{id}/sponsors",
     params(("id" = Uuid, Path)),
-    responses((status = OK, body = ContentList<SponsorResponse>), (status = NOT_MODIFIED))
+    responses((status = OK, body = SponsorList), (status = NOT_MODIFIED))
 )]
 pub async fn list_sponsors(
     State(state): State<AppState>,
     request: ContentRequest,
 ) -> Result<Response, AppError> {
-    let rows = published_content::list_sponsors(&state.db, request.event_id);
-    respond_with_list::<SponsorResponse, _>(&state, &request, rows).await
-}
-
-/// Reads the revision before awaiting `rows`, so the rows are never older than the revision that labels them.
-async fn respond_with_list<Item: Serialize + From<Row>, Row>(
-    state: &AppState,
-    request: &ContentRequest,
-    rows: impl Future<Output = Result<Vec<Row>, AppError>>,
-) -> Result<Response, AppError> {
-    let revision = published_content::get_event(&state.db, request.event_id).await?.revision;
-    let etag: ETag = format!("W/\"{revision}\"").parse().map_err(AppError::internal)?;
-    if request.headers.typed_get::<IfNoneMatch>().is_some_and(|header| !header.precondition_passes(&etag)) {
-        return Ok((StatusCode::NOT_MODIFIED, TypedHeader(etag)).into_response());
-    }
-    let items: Vec<Item> = rows.await?.into_iter().map(Into::into).collect();
-    Ok((TypedHeader(etag), Json(ContentList { revision, items })).into_response())
+    let key = request.get_cache_key(&state, Resource::Sponsors).await?;
+    let list = async {
+        let rows = published_content::list_sponsors(&state.db, key.event_id).await?;
+        Ok(SponsorList { revision: key.revision, items: convert_rows(rows) })
+    };
+    create_cached_response(&state, &request.headers, key, list).await
 }

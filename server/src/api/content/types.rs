@@ -153,6 +153,10 @@ impl From<sponsor::Model> for SponsorResponse {
     }
 }
 
+pub fn convert_rows<Row, Item: From<Row>>(rows: Vec<Row>) -> Vec<Item> {
+    rows.into_iter().map(Item::from).collect()
+}
+
 pub fn format_image_url(image_key: &str) -> String {
     format!("/images/{image_key}")
 }

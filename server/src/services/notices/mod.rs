@@ -1,12 +1,24 @@
 //! Messages that reach a user outside the app, by push or else by email.
+//!
+//! Each stage has its own queue, so a slow mail server delays no push:
+//! `ProgramChangeJob` finds the recipients, `NoticeJob` pushes to them, and `EmailJob` mails the rest.
 
-use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, PaginatorTrait, QueryFilter};
+pub mod email;
+pub mod program_changes;
+pub mod push;
+mod retry;
+mod session_text;
+pub mod time_text;
+
+use sea_orm::{ConnectionTrait, EntityTrait};
 use serde::{Deserialize, Serialize};
-use time::OffsetDateTime;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::entities::{event, session, starred_session};
+use program_changes::SessionState;
+pub use program_changes::count_session_recipients;
+
+use crate::entities::session;
 use crate::error::AppError;
 use crate::gateways::job_queue::{self, Job};
 
@@ -22,7 +34,7 @@ pub enum NoticeKind {
     MeetingCancelled,
 }
 
-/// `title` and `body` name no person: they show on lock screens, and a job outlives a deleted account.
+/// `title` and `body` name no user: they show on lock screens, and a job outlives a deleted account.
 #[derive(Clone, Debug, Serialize, Deserialize)]
 pub struct Notice {
     pub kind: NoticeKind,
@@ -33,14 +45,42 @@ pub struct Notice {
     pub body: String,
 }
 
+/// The `data` of a push notification.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PushData {
+    kind: NoticeKind,
+    event_id: Uuid,
+    /// Present when the notice is about one session that is still in the program.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    session_id: Option<Uuid>,
+}
+
+/// One notice, and the users who have not received it yet.
 #[derive(Clone, Debug, Serialize, Deserialize)]
 pub struct NoticeJob {
     pub notice: Notice,
     pub user_ids: Vec<Uuid>,
+    /// The state of the session `notice.session_id` that the text describes.
+    announced_state: Option<SessionState>,
+    failure_count: u32,
 }
 
 impl Job for NoticeJob {
     const QUEUE: &str = "notices";
+}
+
+impl NoticeJob {
+    /// A retry must not follow the notice of a later change, and send its readers to the previous room.
+    async fn is_superseded(&self, db: &impl ConnectionTrait) -> Result<bool, AppError> {
+        let (Some(session_id), Some(announced_state)) = (self.notice.session_id, &self.announced_state)
+        else {
+            return Ok(false);
+        };
+        let session = session::Entity::find_by_id(session_id).one(db).await?;
+        Ok(SessionState::from(session.as_ref()) != *announced_state)
+    }
 }
 
 pub async fn enqueue_notice(
@@ -48,19 +88,6 @@ pub async fn enqueue_notice(
     user_id: Uuid,
     notice: Notice,
 ) -> Result<(), AppError> {
-    job_queue::enqueue_jobs(db, &[NoticeJob { notice, user_ids: vec![user_id] }]).await
-}
-
-/// Counts the users who would get a notice if `session` were moved, cancelled or deleted at `now`.
-pub async fn count_session_recipients(
-    db: &impl ConnectionTrait,
-    event: &event::Model,
-    session: &session::Model,
-    now: OffsetDateTime,
-) -> Result<u64, AppError> {
-    if !event.is_published || session.ends_at <= now {
-        return Ok(0);
-    }
-    let stars = starred_session::Entity::find().filter(starred_session::Column::SessionId.eq(session.id));
-    Ok(stars.count(db).await?)
+    let job = NoticeJob { notice, user_ids: vec![user_id], announced_state: None, failure_count: 0 };
+    job_queue::enqueue_jobs(db, &[job]).await
 }

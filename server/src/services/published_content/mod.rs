@@ -1,6 +1,8 @@
 //! Read access to published events and their content.
 
-use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QueryOrder};
+pub mod cache;
+
+use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QueryOrder, QuerySelect, Select};
 use uuid::Uuid;
 
 use crate::entities::enums::ExhibitorStatus;
@@ -13,9 +15,20 @@ pub async fn list_events(db: &impl ConnectionTrait) -> Result<Vec<event::Model>,
 }
 
 pub async fn get_event(db: &impl ConnectionTrait, event_id: Uuid) -> Result<event::Model, AppError> {
-    let event =
-        event::Entity::find_by_id(event_id).filter(event::Column::IsPublished.eq(true)).one(db).await?;
-    event.ok_or_else(|| AppError::not_found("event_not_found", "This event is no longer available."))
+    select_published_event(event_id).one(db).await?.ok_or_else(create_event_not_found_error)
+}
+
+pub async fn get_revision(db: &impl ConnectionTrait, event_id: Uuid) -> Result<i64, AppError> {
+    let revision = select_published_event(event_id).select_only().column(event::Column::Revision);
+    revision.into_tuple().one(db).await?.ok_or_else(create_event_not_found_error)
+}
+
+fn select_published_event(event_id: Uuid) -> Select<event::Entity> {
+    event::Entity::find_by_id(event_id).filter(event::Column::IsPublished.eq(true))
+}
+
+fn create_event_not_found_error() -> AppError {
+    AppError::not_found("event_not_found", "This event is no longer available.")
 }
 
 pub async fn get_session(db: &impl ConnectionTrait, session_id: Uuid) -> Result<session::Model, AppError> {

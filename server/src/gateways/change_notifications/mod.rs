@@ -1,6 +1,11 @@
 //! Announces changes to every server instance through PostgreSQL's `NOTIFY`.
 //! Inside a transaction, an announcement is delivered on commit and discarded on rollback.
 
+mod hub;
+mod listener;
+
+pub use hub::{ChangeHub, Subscription, Update};
+pub use listener::ChangeListener;
 use sea_orm::{ConnectionTrait, DbBackend, Statement};
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
@@ -9,8 +14,8 @@ use crate::error::AppError;
 
 const CHANNEL: &str = "cuspid_changes";
 
-#[derive(Serialize, Deserialize)]
-enum Change {
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize)]
+pub enum Change {
     Content { event_id: Uuid, revision: i64 },
     User { user_id: Uuid },
 }
