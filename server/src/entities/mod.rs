@@ -3,6 +3,7 @@
 pub mod attendance;
 pub mod auth_session;
 pub mod connection;
+pub mod deleted_registration;
 pub mod enums;
 pub mod event;
 pub mod exhibitor;
@@ -11,6 +12,7 @@ pub mod lead_note;
 pub mod meeting_slot;
 pub mod organiser;
 pub mod organiser_auth_session;
+pub mod organiser_upload;
 pub mod preferred_exhibitor;
 pub mod rate_limit_counter;
 pub mod registration;

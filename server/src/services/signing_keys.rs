@@ -22,7 +22,7 @@ pub struct SigningKeys {
     encoding_key: EncodingKey,
     decoding_key: DecodingKey,
     validation: Validation,
-    code_mac: Hmac<Sha256>,
+    mac: Hmac<Sha256>,
 }
 
 impl SigningKeys {
@@ -41,7 +41,7 @@ impl SigningKeys {
             encoding_key: EncodingKey::from_secret(secret)?,
             decoding_key: DecodingKey::from_secret(secret)?,
             validation,
-            code_mac: Hmac::new_from_slice(secret)?,
+            mac: Hmac::new_from_slice(secret)?,
         })
     }
 
@@ -66,7 +66,21 @@ impl SigningKeys {
         self.create_code_mac(email, code).verify_slice(expected_hash).is_ok()
     }
 
+    /// Derives the token that the forms of one back office sign-in carry.
+    pub fn create_csrf_token(&self, cookie_token: &str) -> String {
+        hex::encode(self.create_csrf_mac(cookie_token).finalize().into_bytes())
+    }
+
+    /// Compares in constant time.
+    pub fn verify_csrf_token(&self, cookie_token: &str, csrf_token: &str) -> bool {
+        hex::decode(csrf_token).is_ok_and(|tag| self.create_csrf_mac(cookie_token).verify_slice(&tag).is_ok())
+    }
+
+    fn create_csrf_mac(&self, cookie_token: &str) -> Hmac<Sha256> {
+        self.mac.clone().chain_update(format!("csrf {cookie_token}"))
+    }
+
     fn create_code_mac(&self, email: &Email, code: &str) -> Hmac<Sha256> {
-        self.code_mac.clone().chain_update(format!("sign-in-code {} {code}", email.as_str()))
+        self.mac.clone().chain_update(format!("sign-in-code {} {code}", email.as_str()))
     }
 }

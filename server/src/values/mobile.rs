@@ -5,6 +5,11 @@ pub fn normalise_mobile(value: &str) -> Option<String> {
     (digits.len() == 8 && digits.bytes().all(|byte| byte.is_ascii_digit())).then(|| format!("+614{digits}"))
 }
 
+/// Formats a result of `normalise_mobile` as `0491 570 156`, which a spreadsheet keeps as text.
+pub fn format_mobile(mobile: &str) -> String {
+    format!("0{} {} {}", &mobile[3..6], &mobile[6..9], &mobile[9..])
+}
+
 /// Includes the Unicode hyphens and direction marks that a number copied from a contact card contains.
 fn is_separator(character: char) -> bool {
     character.is_whitespace()
@@ -22,6 +27,11 @@ mod tests {
         {
             assert_eq!(normalise_mobile(value).as_deref(), Some("+61491570156"), "{value}");
         }
+    }
+
+    #[test]
+    fn format_mobile_uses_national_format() {
+        assert_eq!(format_mobile("+61491570156"), "0491 570 156");
     }
 
     #[test]

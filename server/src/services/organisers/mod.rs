@@ -1,10 +1,14 @@
 //! The people who may use the back office.
 
 pub mod auth_sessions;
+pub mod uploads;
 
 use sea_orm::ActiveValue::Set;
 use sea_orm::sea_query::OnConflict;
-use sea_orm::{ConnectionTrait, DatabaseConnection, EntityTrait, QueryOrder, QuerySelect, TransactionTrait};
+use sea_orm::{
+    ConnectionTrait, DatabaseConnection, DatabaseTransaction, EntityTrait, QueryOrder, QuerySelect,
+    TransactionTrait,
+};
 use time::OffsetDateTime;
 
 use crate::entities::organiser::{self, ActiveModel, Column, Entity};
@@ -28,15 +32,26 @@ pub async fn add_organiser(
     Ok(())
 }
 
-/// Also signs the organiser out of every browser. The last organiser cannot be removed.
+/// Also signs the organiser out of every browser.
 pub async fn remove_organiser(db: &DatabaseConnection, email: &Email) -> Result<(), AppError> {
     let transaction = db.begin().await?;
-    // Locking every row stops two organisers from removing each other concurrently.
-    let organisers = Entity::find().order_by_asc(Column::Email).lock_exclusive().all(&transaction).await?;
-    if organisers.iter().all(|organiser| organiser.email == email.as_str()) {
+    if !remove_organiser_unless_last(&transaction, email.as_str()).await? {
         let message = "The last organiser cannot be removed. Add another organiser first.";
         return Err(AppError::unprocessable("last_organiser", message));
     }
-    Entity::delete_by_id(email.as_str()).exec(&transaction).await?;
     Ok(transaction.commit().await?)
+}
+
+/// Returns false, and changes nothing, when no other organiser would remain.
+pub async fn remove_organiser_unless_last(
+    transaction: &DatabaseTransaction,
+    email: &str,
+) -> Result<bool, AppError> {
+    // Locking every row stops two organisers from removing each other concurrently.
+    let organisers = Entity::find().order_by_asc(Column::Email).lock_exclusive().all(transaction).await?;
+    if organisers.iter().all(|organiser| organiser.email == email) {
+        return Ok(false);
+    }
+    Entity::delete_by_id(email).exec(transaction).await?;
+    Ok(true)
 }

@@ -37,9 +37,13 @@ impl SlidingWindow {
 }
 
 pub fn check_request_limits(row: &sign_in_code::Model, now: OffsetDateTime) -> Result<(), AppError> {
-    check_failure_limit(row, now)?;
-    HOURLY_LIMIT.check_times(&row.request_times, now)?;
+    check_lockout(row, now)?;
     RESEND_LIMIT.check_times(&row.request_times, now)
+}
+
+pub fn check_lockout(row: &sign_in_code::Model, now: OffsetDateTime) -> Result<(), AppError> {
+    check_failure_limit(row, now)?;
+    HOURLY_LIMIT.check_times(&row.request_times, now)
 }
 
 pub fn check_failure_limit(row: &sign_in_code::Model, now: OffsetDateTime) -> Result<(), AppError> {

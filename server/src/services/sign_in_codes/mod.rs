@@ -107,6 +107,22 @@ pub async fn consume_code(
     Ok(())
 }
 
+/// Returns whether too many requests or wrong codes currently stop `email` from getting a code.
+pub async fn is_locked_out(
+    db: &DatabaseConnection,
+    email: &str,
+    now: OffsetDateTime,
+) -> Result<bool, AppError> {
+    let row = Entity::find_by_id(email).one(db).await?;
+    Ok(row.is_some_and(|row| limits::check_lockout(&row, now).is_err()))
+}
+
+/// Resets the limits of `email`. Its current code stops working, so that the code gains no extra attempts.
+pub async fn clear_lockout(db: &DatabaseConnection, email: &str) -> Result<(), AppError> {
+    Entity::delete_by_id(email).exec(db).await?;
+    Ok(())
+}
+
 async fn record_request(
     db: &DatabaseConnection,
     email: &Email,

@@ -1,0 +1,28 @@
+//! Spreadsheets that an organiser has uploaded and not yet imported.
+
+use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, IntoActiveModel, QueryFilter};
+use time::{Duration, OffsetDateTime};
+use uuid::Uuid;
+
+use crate::entities::organiser_upload::{Column, Entity, Model};
+use crate::error::AppError;
+
+const UPLOAD_LIFETIME: Duration = Duration::hours(24);
+
+/// Also deletes the expired uploads.
+pub async fn store_upload(db: &impl ConnectionTrait, upload: Model) -> Result<(), AppError> {
+    Entity::delete_many().filter(Column::CreatedAt.lte(upload.created_at - UPLOAD_LIFETIME)).exec(db).await?;
+    Entity::insert(upload.into_active_model()).exec_without_returning(db).await?;
+    Ok(())
+}
+
+pub async fn get_upload(db: &impl ConnectionTrait, id: Uuid, now: OffsetDateTime) -> Result<Model, AppError> {
+    let upload = Entity::find_by_id(id).filter(Column::CreatedAt.gt(now - UPLOAD_LIFETIME)).one(db).await?;
+    let message = "This file has already been imported, or its preview has expired.";
+    upload.ok_or_else(|| AppError::not_found("upload_not_found", message))
+}
+
+pub async fn delete_upload(db: &impl ConnectionTrait, id: Uuid) -> Result<(), AppError> {
+    Entity::delete_by_id(id).exec(db).await?;
+    Ok(())
+}
