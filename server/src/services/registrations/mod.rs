@@ -12,7 +12,7 @@ use sea_orm::{
 use time::OffsetDateTime;
 use uuid::Uuid;
 
-use super::{event_time, published_content};
+use super::{event_time, meetings, published_content};
 use crate::entities::enums::RegistrationStatus;
 use crate::entities::registration::{self, ActiveModel, Column, Entity};
 use crate::error::AppError;
@@ -123,6 +123,7 @@ pub async fn cancel_registration(
         return Err(AppError::unprocessable("already_checked_in", message));
     }
 
+    meetings::cancel_attendee_meetings(&transaction, &stored, now).await?;
     let update = ActiveModel {
         status: Set(RegistrationStatus::Cancelled),
         updated_at: Set(now),
