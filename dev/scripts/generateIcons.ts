@@ -15,7 +15,7 @@ const BACKGROUND = `
   </linearGradient>
   <rect width="100" height="100" fill="url(#teal)"/>
   <g fill="none" stroke="#ffffff" stroke-opacity="0.1" stroke-width="4.5">
-    ${[12, 24, 36, 48].map((radius) => `<circle cx="86" cy="14" r="${radius}"/>`).join('')}
+    ${[10, 21, 32, 43].map((radius) => `<circle cx="92" cy="8" r="${radius}"/>`).join('')}
   </g>`;
 
 function drawCentredLogo(scale: number): string {
