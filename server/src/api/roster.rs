@@ -24,6 +24,7 @@ pub fn create_routes() -> OpenApiRouter<AppState> {
 #[into_params(parameter_in = Query)]
 pub struct RosterQuery {
     /// Limits the response to entries whose `updatedAt` is at or after this instant.
+    /// A deleted account then appears as a cancelled entry with an empty name, company and hash.
     #[serde(default, with = "rfc3339::option")]
     updated_since: Option<OffsetDateTime>,
 }

@@ -91,7 +91,7 @@ async fn find_badge(db: &impl ConnectionTrait, identifier: &str) -> Result<Optio
 fn create_typed_code_limit(user_id: Uuid, identifier: &str, is_kiosk_staff: bool) -> Option<RateLimit> {
     let is_typed_code = normalise_short_code(identifier).is_some();
     (is_typed_code && !is_kiosk_staff).then(|| RateLimit {
-        key: format!("unknown_badge_codes:{user_id}"),
+        key: format!("unknown-badge-codes:{user_id}"),
         max_hit_count: MAX_UNKNOWN_CODE_COUNT,
         window: UNKNOWN_CODE_WINDOW,
         message: "Too many codes did not match a badge. Scan the QR code, or try again in a few minutes.",

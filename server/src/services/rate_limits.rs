@@ -19,9 +19,9 @@ impl RateLimit {
     /// Counts one hit, and returns `RateLimited` when it exceeds `max_hit_count`.
     pub async fn record_hit(&self, db: &impl ConnectionTrait, now: OffsetDateTime) -> Result<(), AppError> {
         let next_reset = now + self.window;
-        let has_expired = Column::ResetsAt.lte(now);
-        let hit_count = Expr::case(has_expired.clone(), 1).finally(Column::HitCount.into_expr().add(1));
-        let resets_at = Expr::case(has_expired, next_reset).finally(Column::ResetsAt.into_expr());
+        let is_first_hit = Column::ResetsAt.lte(now).or(Column::HitCount.eq(0));
+        let hit_count = Expr::case(is_first_hit.clone(), 1).finally(Column::HitCount.into_expr().add(1));
+        let resets_at = Expr::case(is_first_hit, next_reset).finally(Column::ResetsAt.into_expr());
         let first_hit =
             ActiveModel { key: Set(self.key.clone()), hit_count: Set(1), resets_at: Set(next_reset) };
         let counter = Entity::insert(first_hit)

@@ -21,6 +21,14 @@ pub async fn is_kiosk_staff_at_any_event(db: &impl ConnectionTrait, user_id: Uui
     Ok(select_user_roles(user_id).filter(Column::Role.eq(Role::KioskStaff)).one(db).await?.is_some())
 }
 
+pub async fn is_exhibitor_staff(
+    db: &impl ConnectionTrait,
+    user_id: Uuid,
+    exhibitor_id: Uuid,
+) -> Result<bool, AppError> {
+    Ok(select_user_roles(user_id).filter(Column::ExhibitorId.eq(exhibitor_id)).one(db).await?.is_some())
+}
+
 /// Returns the published event at which the user is kiosk staff. Success takes one query.
 pub async fn require_kiosk_staff(
     db: &impl ConnectionTrait,
