@@ -77,8 +77,11 @@ pub async fn get_image(storage: &dyn ObjectStore, key: &str) -> Result<StoredIma
     Ok(StoredImage { content_type, bytes: object.bytes().await.map_err(convert_storage_error)? })
 }
 
-pub fn is_image_key(value: &str) -> bool {
-    get_content_type(value).is_some()
+pub async fn has_image(storage: &dyn ObjectStore, key: &str) -> Result<bool, AppError> {
+    match get_image(storage, key).await {
+        Err(AppError::NotFound { .. }) => Ok(false),
+        result => result.map(|_| true),
+    }
 }
 
 /// Returns `None` unless `key` has the form that `encode_image` generates, so no other object is served.

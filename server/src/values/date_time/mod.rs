@@ -7,7 +7,7 @@ pub use date::{format_long_date, parse_date};
 use jiff::tz::{AmbiguousOffset, TimeZone};
 use jiff::{Timestamp, civil};
 use time::{Date, Duration, OffsetDateTime, PrimitiveDateTime, UtcOffset};
-pub use time_of_day::{TypedTime, parse_start_time, parse_time};
+pub use time_of_day::{TypedTime, format_time, parse_start_time, parse_time};
 
 const MAX_OVERNIGHT_DURATION: Duration = Duration::hours(12);
 const INSTANT_MESSAGE: &str = "Enter a date and a time, like 18/3/2027 9:30 am";
@@ -52,9 +52,8 @@ pub fn to_end_instant(
     time_zone: &TimeZone,
 ) -> Result<OffsetDateTime, &'static str> {
     // Wall-clock times are compared, because on `date` itself `end_time` may be skipped or repeated.
-    let local_start = starts_at.to_offset(end_time.offset.unwrap_or(starts_at.offset()));
-    let start_since_midnight = local_start - date.midnight().assume_offset(local_start.offset());
-    let is_overnight = end_time.since_midnight < start_since_midnight;
+    let offset = end_time.offset.unwrap_or(to_local_time(starts_at, time_zone).offset());
+    let is_overnight = end_time.since_midnight < starts_at - date.midnight().assume_offset(offset);
     let end_date = if is_overnight { date.next_day().ok_or(INSTANT_MESSAGE)? } else { date };
     let ends_at = to_instant(end_date, end_time, time_zone)?;
     if ends_at <= starts_at {
@@ -66,6 +65,25 @@ pub fn to_end_instant(
         );
     }
     Ok(ends_at)
+}
+
+/// Returns `instant` with the offset of `time_zone`. An instant outside jiff's range is returned as it is.
+pub fn to_local_time(instant: OffsetDateTime, time_zone: &TimeZone) -> OffsetDateTime {
+    let timestamp = Timestamp::from_second(instant.unix_timestamp()).ok();
+    let offset = timestamp
+        .and_then(|timestamp| UtcOffset::from_whole_seconds(time_zone.to_offset(timestamp).seconds()).ok());
+    offset.and_then(|offset| instant.checked_to_offset(offset)).unwrap_or(instant)
+}
+
+/// The inverse of `parse_instant`: local time, with an offset only where daylight saving repeats it.
+pub fn format_instant(instant: OffsetDateTime, time_zone: &TimeZone) -> String {
+    let local = to_local_time(instant, time_zone);
+    let text = format!("{} {}", local.date(), format_time(local.time()));
+    if to_instant(local.date(), local.time().into(), time_zone).is_ok() {
+        return text;
+    }
+    let (hours, minutes, _) = local.offset().as_hms();
+    format!("{text}{hours:+03}:{:02}", minutes.abs())
 }
 
 fn find_offset(local: PrimitiveDateTime, time_zone: &TimeZone) -> Result<UtcOffset, &'static str> {

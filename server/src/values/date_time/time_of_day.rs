@@ -34,6 +34,14 @@ pub fn parse_time(text: &str) -> Result<TypedTime, &'static str> {
     parse_lowercase_time(&text.to_lowercase().replace("a.m", "am").replace("p.m", "pm")).ok_or(FORMAT_MESSAGE)
 }
 
+/// Returns 24-hour text such as `09:30`, with seconds only when they are not zero.
+pub fn format_time(time: Time) -> String {
+    match time.as_hms() {
+        (hour, minute, 0) => format!("{hour:02}:{minute:02}"),
+        (hour, minute, second) => format!("{hour:02}:{minute:02}:{second:02}"),
+    }
+}
+
 fn parse_lowercase_time(text: &str) -> Option<TypedTime> {
     let (text, offset) = split_offset(text.trim())?;
     let text = match text.trim_end().trim_end_matches('.') {

@@ -113,7 +113,7 @@ pub async fn save_event(mut change: ContentChange<'_>, input: EventInput) -> Res
 }
 
 /// An event with check-ins is a record: it stays published, and its dates include every check-in.
-pub async fn check_event_update(
+async fn check_event_update(
     transaction: &DatabaseTransaction,
     before: &event::Model,
     after: &event::Model,
