@@ -16,6 +16,8 @@ pub struct Model {
     pub job_role: JobRole,
     pub email: String,
     pub note: String,
+    pub lead_id: Option<Uuid>,
+    pub is_note_shared: bool,
     pub created_at: OffsetDateTime,
 }
 

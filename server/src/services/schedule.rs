@@ -2,12 +2,11 @@
 
 use sea_orm::ActiveValue::Set;
 use sea_orm::sea_query::OnConflict;
-use sea_orm::{
-    ColumnTrait, ConnectionTrait, EntityTrait, JoinType, QueryFilter, QueryOrder, QuerySelect, RelationTrait,
-};
+use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, JoinType, QueryFilter, QuerySelect, RelationTrait};
 use time::OffsetDateTime;
 use uuid::Uuid;
 
+use super::meetings::{self, Meeting};
 use super::published_content;
 use crate::entities::enums::SessionStatus;
 use crate::entities::starred_session::{self, ActiveModel, Column, Entity};
@@ -45,6 +44,23 @@ impl ScheduleItem {
             created_at: star.created_at,
         }
     }
+
+    /// The title names the party other than `user_id`.
+    fn from_meeting(user_id: Uuid, Meeting { slot, exhibitor, attendee }: Meeting) -> Self {
+        Self {
+            id: slot.id,
+            user_id,
+            event_id: exhibitor.event_id,
+            session_id: None,
+            exhibitor_id: Some(exhibitor.id),
+            title: if attendee.user_id == user_id { exhibitor.name } else { attendee.get_full_name() },
+            location: format!("Booth {}", exhibitor.booth_number),
+            starts_at: slot.starts_at,
+            ends_at: slot.ends_at,
+            status: SessionStatus::Scheduled,
+            created_at: slot.created_at,
+        }
+    }
 }
 
 /// Lists the items of all published events by start time.
@@ -52,15 +68,20 @@ pub async fn list_schedule_items(
     db: &impl ConnectionTrait,
     user_id: Uuid,
 ) -> Result<Vec<ScheduleItem>, AppError> {
-    let rows = Entity::find()
+    let stars = Entity::find()
         .find_both_related(session::Entity)
         .join(JoinType::InnerJoin, session::Relation::Event.def())
         .filter(Column::UserId.eq(user_id))
         .filter(event::Column::IsPublished.eq(true))
-        .order_by_asc(session::Column::StartsAt)
         .all(db)
         .await?;
-    Ok(rows.into_iter().map(|(star, session)| ScheduleItem::from_star(&star, session)).collect())
+    let meetings = meetings::list_meetings(db, user_id).await?;
+
+    let session_items = stars.into_iter().map(|(star, session)| ScheduleItem::from_star(&star, session));
+    let meeting_items = meetings.into_iter().map(|meeting| ScheduleItem::from_meeting(user_id, meeting));
+    let mut items: Vec<_> = session_items.chain(meeting_items).collect();
+    items.sort_by_key(|item| (item.starts_at, item.id));
+    Ok(items)
 }
 
 pub async fn star_session(

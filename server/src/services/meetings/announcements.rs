@@ -1,23 +1,18 @@
-//! Tells the two parties of a meeting that it was booked or cancelled.
+//! Tells the two parties of a meeting about a change to it.
 
-use sea_orm::{DatabaseTransaction, EntityTrait};
+use sea_orm::{ColumnTrait, DatabaseTransaction, EntityTrait, QueryFilter};
 use time::OffsetDateTime;
-use time::format_description::BorrowedFormatItem;
-use time::macros::format_description;
 use uuid::Uuid;
 
 use crate::entities::{event, exhibitor, meeting_slot};
 use crate::error::AppError;
 use crate::gateways::change_notifications::notify_user_changed;
-use crate::services::event_time;
+use crate::services::notices::time_text::format_day_and_time;
 use crate::services::notices::{Notice, NoticeKind, enqueue_notice};
-
-const START_TIME_FORMAT: &[BorrowedFormatItem] = format_description!(
-    "[weekday repr:short] [day padding:none] [month repr:long], [hour repr:12 padding:none]:[minute] [period case:lower]"
-);
 
 #[derive(Clone, Copy)]
 pub enum MeetingChange {
+    Booked,
     CancelledByAttendee,
     CancelledByPublisher,
     /// By an organiser, or by a colleague of the publisher.
@@ -44,8 +39,7 @@ pub async fn announce_change(
         .one(transaction)
         .await?
         .ok_or_else(|| AppError::internal(format!("meeting slot {} has no exhibitor", slot.id)))?;
-    let local_start = event_time::to_event_time(&event, slot.starts_at)?;
-    let start = local_start.format(START_TIME_FORMAT).map_err(AppError::internal)?;
+    let start = format_day_and_time(&event, slot.starts_at)?;
     let exhibitor::Model { name, booth_number, .. } = exhibitor;
 
     let cancelled_for_attendee =
@@ -55,16 +49,35 @@ pub async fn announce_change(
         format!("Your meeting at booth {booth_number} on {start} has been cancelled."),
     );
     let messages = match change {
+        MeetingChange::Booked => {
+            vec![(slot.publisher_user_id, format!("An attendee booked a meeting with you on {start}."))]
+        }
         MeetingChange::CancelledByAttendee => {
             vec![(slot.publisher_user_id, format!("The attendee cancelled your meeting on {start}."))]
         }
         MeetingChange::CancelledByPublisher => vec![cancelled_for_attendee],
         MeetingChange::CancelledByThirdParty => vec![cancelled_for_attendee, cancelled_for_publisher],
     };
-    let (kind, title) = (NoticeKind::MeetingCancelled, "Meeting cancelled");
+    let (kind, title) = match change {
+        MeetingChange::Booked => (NoticeKind::MeetingBooked, "Meeting booked"),
+        _ => (NoticeKind::MeetingCancelled, "Meeting cancelled"),
+    };
     for (user_id, body) in messages {
         let notice = Notice { kind, event_id: event.id, session_id: None, title: title.to_owned(), body };
         enqueue_notice(transaction, user_id, notice).await?;
+    }
+    Ok(())
+}
+
+/// Refreshes the apps of the representatives whose schedules show the name in `registration_id`.
+pub async fn announce_attendee_update(
+    transaction: &DatabaseTransaction,
+    registration_id: Uuid,
+) -> Result<(), AppError> {
+    let slots =
+        meeting_slot::Entity::find().filter(meeting_slot::Column::BookedRegistrationId.eq(registration_id));
+    for slot in slots.all(transaction).await? {
+        notify_user_changed(transaction, slot.publisher_user_id).await?;
     }
     Ok(())
 }

@@ -1,11 +1,12 @@
 //! Cancels meetings as part of a larger change, inside the transaction of that change.
 
-use sea_orm::sea_query::{Expr, IntoCondition, LockType};
+use sea_orm::sea_query::{Expr, IntoCondition};
 use sea_orm::{ColumnTrait, Condition, DatabaseTransaction, EntityTrait, QueryFilter, QuerySelect};
 use time::OffsetDateTime;
 use uuid::Uuid;
 
 use super::announcements::{MeetingChange, announce_change};
+use super::publishing::lock_exhibitor;
 use crate::entities::meeting_slot::{Column, Entity};
 use crate::entities::{event, exhibitor, registration};
 use crate::error::AppError;
@@ -17,19 +18,19 @@ pub async fn cancel_exhibitor_meetings(
     exhibitor_id: Uuid,
     now: OffsetDateTime,
 ) -> Result<(), AppError> {
-    // Publishing holds a shared lock on the exhibitor, so no slot is inserted after the deletion.
-    exhibitor::Entity::find_by_id(exhibitor_id).lock(LockType::NoKeyUpdate).one(transaction).await?;
+    lock_exhibitor(transaction, exhibitor_id).await?;
     let slots = Column::ExhibitorId.eq(exhibitor_id);
     delete_slots(transaction, slots, MeetingChange::CancelledByThirdParty, now).await
 }
 
-/// Deletes the slots of a user who no longer works for `exhibitor_id`. Call it after the role changes.
+/// Deletes the slots of a user who no longer works for `exhibitor_id`.
 pub async fn cancel_representative_meetings(
     transaction: &DatabaseTransaction,
     user_id: Uuid,
     exhibitor_id: Uuid,
     now: OffsetDateTime,
 ) -> Result<(), AppError> {
+    lock_exhibitor(transaction, exhibitor_id).await?;
     let slots =
         Condition::all().add(Column::PublisherUserId.eq(user_id)).add(Column::ExhibitorId.eq(exhibitor_id));
     delete_slots(transaction, slots, MeetingChange::CancelledByThirdParty, now).await

@@ -7,7 +7,7 @@ use sea_orm::ActiveValue::{Set, Unchanged};
 use sea_orm::sea_query::OnConflict;
 use sea_orm::{
     ActiveModelTrait, ColumnTrait, ConnectionTrait, DatabaseConnection, DatabaseTransaction, EntityTrait,
-    IntoActiveModel, Iterable, QueryFilter, QueryOrder, QuerySelect, TransactionTrait,
+    IntoActiveModel, Iterable, QueryFilter, QueryOrder, QuerySelect, Select, TransactionTrait,
 };
 use time::OffsetDateTime;
 use uuid::Uuid;
@@ -38,12 +38,7 @@ pub async fn find_active_registration(
     user_id: Uuid,
     event_id: Uuid,
 ) -> Result<Option<registration::Model>, AppError> {
-    Ok(Entity::find()
-        .filter(Column::UserId.eq(user_id))
-        .filter(Column::EventId.eq(event_id))
-        .filter(Column::Status.ne(RegistrationStatus::Cancelled))
-        .one(db)
-        .await?)
+    Ok(select_active_registration(user_id, event_id).one(db).await?)
 }
 
 pub async fn require_active_registration(
@@ -51,8 +46,17 @@ pub async fn require_active_registration(
     user_id: Uuid,
     event_id: Uuid,
 ) -> Result<registration::Model, AppError> {
-    let registration = find_active_registration(db, user_id, event_id).await?;
-    registration.ok_or_else(|| AppError::forbidden("registration_required", "Register for this event first."))
+    find_active_registration(db, user_id, event_id).await?.ok_or_else(create_registration_required_error)
+}
+
+/// Like `require_active_registration`, and blocks its cancellation until `transaction` ends.
+pub async fn lock_active_registration(
+    transaction: &DatabaseTransaction,
+    user_id: Uuid,
+    event_id: Uuid,
+) -> Result<registration::Model, AppError> {
+    let registration = select_active_registration(user_id, event_id).lock_shared().one(transaction).await?;
+    registration.ok_or_else(create_registration_required_error)
 }
 
 /// Returns an active registration unchanged, and reactivates a cancelled one with a new badge.
@@ -106,6 +110,7 @@ pub async fn update_registration(
     let form_columns = update.merge_with_stored(stored).into_validated_model()?;
     let update = ActiveModel { id: Unchanged(registration_id), updated_at: Set(now), ..form_columns };
     let registration = update.update(&transaction).await?;
+    meetings::announce_attendee_update(&transaction, registration_id).await?;
     transaction.commit().await?;
     Ok(registration)
 }
@@ -132,6 +137,17 @@ pub async fn cancel_registration(
     let registration = update.update(&transaction).await?;
     transaction.commit().await?;
     Ok(registration)
+}
+
+fn select_active_registration(user_id: Uuid, event_id: Uuid) -> Select<Entity> {
+    Entity::find()
+        .filter(Column::UserId.eq(user_id))
+        .filter(Column::EventId.eq(event_id))
+        .filter(Column::Status.ne(RegistrationStatus::Cancelled))
+}
+
+fn create_registration_required_error() -> AppError {
+    AppError::forbidden("registration_required", "Register for this event first.")
 }
 
 async fn lock_own_registration(
