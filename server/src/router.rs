@@ -41,12 +41,16 @@ pub fn create_router(state: AppState) -> Router {
             .quality(CompressionLevel::Fastest)
             .compress_when(DefaultPredicate::new().and(SizeAbove::new(MIN_COMPRESSED_BODY_BYTES.into()))),
         CatchPanicLayer::custom(|_| AppError::internal("handler panicked").into_response()),
+    );
+    // The back office sets its own limits, because it accepts uploads.
+    let api_limits = (
+        DefaultBodyLimit::max(MAX_JSON_BODY_BYTES),
         map_response(replace_timeout_response),
         TimeoutLayer::with_status_code(StatusCode::REQUEST_TIMEOUT, request_timeout),
     );
 
     Router::from(create_api_router())
-        .layer(DefaultBodyLimit::max(MAX_JSON_BODY_BYTES))
+        .layer(api_limits)
         .merge(back_office::create_router(&state))
         .fallback(api::error::reject_unknown_route)
         .method_not_allowed_fallback(api::error::reject_unknown_method)
