@@ -27,9 +27,15 @@ fn find_client_address(peer: IpAddr, headers: &HeaderMap, trusted_proxies: &[IpA
     let mut hops = header_values.flat_map(|value| value.split(',')).rev();
     let mut address = peer.to_canonical();
     while trusted_proxies.contains(&address)
-        && let Some(previous_hop) = hops.next().and_then(|hop| hop.trim().parse().ok())
+        && let Some(previous_hop) = hops.next().and_then(|hop| parse_hop(hop.trim()))
     {
         address = previous_hop;
     }
     address
+}
+
+/// Some proxies append the client's port to its address.
+fn parse_hop(hop: &str) -> Option<IpAddr> {
+    let address = hop.parse().or_else(|_| hop.parse().map(|socket: SocketAddr| socket.ip()));
+    address.ok().map(|address| address.to_canonical())
 }

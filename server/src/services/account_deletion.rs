@@ -21,6 +21,7 @@ pub async fn delete_account(
 }
 
 /// Deletes everything stored for the normalised `email`, which can hold roles without having a user.
+/// The last organiser keeps their back office access, because nobody else could grant it again.
 pub async fn delete_account_by_email(
     db: &DatabaseConnection,
     email: &str,
