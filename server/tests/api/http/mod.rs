@@ -1,0 +1,5 @@
+mod configuration;
+mod errors;
+mod headers;
+mod logging;
+mod outages;
