@@ -19,6 +19,28 @@ impl TestDatabase {
         execute_sql(&mut connection, format!("CREATE DATABASE {name} TEMPLATE {template}")).await;
         Self { url: get_database_url(&name), name }
     }
+
+    /// Ends every open connection, as a restart of PostgreSQL does.
+    pub async fn terminate_connections(&self) {
+        // The second argument makes the call wait, for up to that many milliseconds, until the backend exits.
+        let sql = "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1";
+        sqlx::query(sql).bind(&self.name).execute(&mut connect_as_admin().await).await.unwrap();
+    }
+
+    /// Ends every open connection and refuses new ones until `end_outage`.
+    pub async fn begin_outage(&self) {
+        self.set_connections_allowed(false).await;
+        self.terminate_connections().await;
+    }
+
+    pub async fn end_outage(&self) {
+        self.set_connections_allowed(true).await;
+    }
+
+    async fn set_connections_allowed(&self, is_allowed: bool) {
+        let sql = format!("ALTER DATABASE {} ALLOW_CONNECTIONS {is_allowed}", self.name);
+        execute_sql(&mut connect_as_admin().await, sql).await;
+    }
 }
 
 impl Drop for TestDatabase {

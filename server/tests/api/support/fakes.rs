@@ -32,6 +32,7 @@ impl Clock for FakeClock {
 pub struct FakeMailer {
     messages: Mutex<Vec<MailMessage>>,
     is_failing: AtomicBool,
+    recipient_to_fail: Mutex<Option<String>>,
 }
 
 impl FakeMailer {
@@ -39,8 +40,16 @@ impl FakeMailer {
         self.is_failing.store(is_failing, Ordering::SeqCst);
     }
 
+    pub fn fail_next_message_to(&self, recipient: &str) {
+        *self.recipient_to_fail.lock().unwrap() = Some(recipient.to_owned());
+    }
+
     pub fn list_messages(&self) -> Vec<MailMessage> {
         self.messages.lock().unwrap().clone()
+    }
+
+    pub fn list_recipients(&self) -> Vec<String> {
+        self.list_messages().into_iter().map(|message| message.recipient).collect()
     }
 
     pub fn get_last_code(&self) -> String {
@@ -53,6 +62,15 @@ impl Mailer for FakeMailer {
     async fn send_message(&self, message: MailMessage) -> Result<(), MailError> {
         if self.is_failing.load(Ordering::SeqCst) {
             return Err(MailError("connection refused".to_owned()));
+        }
+        if self
+            .recipient_to_fail
+            .lock()
+            .unwrap()
+            .take_if(|recipient| *recipient == message.recipient)
+            .is_some()
+        {
+            return Err(MailError("SMTP status 451".to_owned()));
         }
         self.messages.lock().unwrap().push(message);
         Ok(())

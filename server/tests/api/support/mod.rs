@@ -1,11 +1,14 @@
 mod app;
 mod assertions;
+pub mod content_edits;
 mod database;
 mod factories;
 mod fakes;
 mod jobs;
 mod user;
+mod wait;
 
 pub use app::TestApp;
 pub use assertions::{assert_error, assert_field_error};
 pub use user::TestUser;
+pub use wait::{await_with_timeout, wait_until};
