@@ -4,17 +4,18 @@ use std::convert::Infallible;
 use std::time::Duration;
 
 use axum::extract::ws::{CloseFrame, Message, Utf8Bytes, WebSocket, close_code};
-use tokio::time::{Instant, MissedTickBehavior, interval_at, timeout};
+use tokio::time::{Instant, MissedTickBehavior, interval_at, sleep, timeout};
+use uuid::Uuid;
 
 use super::messages::{ClientMessage, ServerMessage};
 use crate::error::AppError;
 use crate::extractors::AuthUser;
 use crate::services::auth_sessions;
 use crate::state::AppState;
-use uuid::Uuid;
 
 /// A send blocks only when the client has stopped reading.
 const SEND_TIMEOUT: Duration = Duration::from_secs(5);
+const VERIFY_RETRY_DELAY: Duration = Duration::from_millis(500);
 /// Mirrors HTTP 401, in the range of close codes that is reserved for applications.
 const UNAUTHORIZED_CLOSE_CODE: u16 = 4401;
 
@@ -104,11 +105,17 @@ async fn authenticate_by_message(socket: &mut WebSocket, state: &AppState) -> Re
     Ok(verify_auth_session(state, auth_session_id).await?)
 }
 
+/// Retries while the database is unavailable, so that its restart does not disconnect every client.
 async fn verify_auth_session(state: &AppState, auth_session_id: Uuid) -> Result<AuthUser, AppError> {
-    // Boxed, so that an idle connection does not reserve the memory of a query's future.
-    let id =
-        Box::pin(auth_sessions::authenticate_user(&state.db, auth_session_id, state.clock.now())).await?;
-    Ok(AuthUser { id, auth_session_id })
+    let deadline = Instant::now() + Duration::from_secs(state.config.request_timeout_seconds);
+    loop {
+        // Boxed, so that an idle connection does not reserve the memory of a query's future.
+        match Box::pin(auth_sessions::authenticate_user(&state.db, auth_session_id, state.clock.now())).await
+        {
+            Err(AppError::Unavailable { .. }) if Instant::now() < deadline => sleep(VERIFY_RETRY_DELAY).await,
+            result => return Ok(AuthUser { id: result?, auth_session_id }),
+        }
+    }
 }
 
 /// Skips other frames, which also answers pings. Returns `None` when the client has disconnected.

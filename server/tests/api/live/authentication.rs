@@ -70,7 +70,7 @@ async fn socket_without_token_times_out_with_1008() {
 
 #[tokio::test]
 async fn database_outage_during_authentication_closes_with_1013() {
-    let app = TestApp::start().await;
+    let app = TestApp::builder().with_flag("--request-timeout-seconds=1").start().await;
     let user = app.create_user().await;
     let mut socket = open_socket(&app).await;
     app.database.begin_outage().await;
