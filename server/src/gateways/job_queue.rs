@@ -1,10 +1,9 @@
-//! Access to apalis's tables from SeaORM connections.
+//! Access to apalis's tables from SeaORM connections. Their times come from the database's clock.
 
 use std::time::Duration;
 
 use sea_orm::{ConnectionTrait, DbBackend, Statement};
 use serde::Serialize;
-use time::OffsetDateTime;
 
 use crate::error::AppError;
 
@@ -37,22 +36,17 @@ pub async fn enqueue_delayed_jobs<J: Job>(
     Ok(())
 }
 
-/// Deletes the jobs that succeeded, or failed for the last time, before `cutoff`.
-pub async fn delete_finished_jobs(db: &impl ConnectionTrait, cutoff: OffsetDateTime) -> Result<(), AppError> {
-    let sql = "DELETE FROM apalis.jobs
-               WHERE done_at < $1
-                 AND (status IN ('Done', 'Killed') OR (status = 'Failed' AND attempts >= max_attempts))";
-    db.execute_raw(Statement::from_sql_and_values(DbBackend::Postgres, sql, [cutoff.into()])).await?;
-    Ok(())
-}
-
-/// Deletes the workers that were last seen before `cutoff` and that no job refers to.
-pub async fn delete_stopped_workers(
-    db: &impl ConnectionTrait,
-    cutoff: OffsetDateTime,
-) -> Result<(), AppError> {
-    let sql = "DELETE FROM apalis.workers
-               WHERE last_seen < $1 AND NOT EXISTS (SELECT FROM apalis.jobs WHERE lock_by = workers.id)";
-    db.execute_raw(Statement::from_sql_and_values(DbBackend::Postgres, sql, [cutoff.into()])).await?;
+/// Deletes the jobs that finished, and the unreferenced workers that stopped, more than `retention` ago.
+pub async fn delete_history(db: &impl ConnectionTrait, retention: Duration) -> Result<(), AppError> {
+    let jobs_sql = "DELETE FROM apalis.jobs
+                    WHERE done_at < now() - make_interval(secs => $1)
+                      AND (status IN ('Done', 'Killed') OR (status = 'Failed' AND attempts >= max_attempts))";
+    let workers_sql = "DELETE FROM apalis.workers
+                       WHERE last_seen < now() - make_interval(secs => $1)
+                         AND NOT EXISTS (SELECT FROM apalis.jobs WHERE lock_by = workers.id)";
+    for sql in [jobs_sql, workers_sql] {
+        let values = [retention.as_secs_f64().into()];
+        db.execute_raw(Statement::from_sql_and_values(DbBackend::Postgres, sql, values)).await?;
+    }
     Ok(())
 }

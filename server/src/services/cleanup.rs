@@ -1,8 +1,10 @@
 //! Deletes rows that no longer have any effect. Every expiry is also checked on use.
 
+use std::time::Duration;
+
 use sea_orm::sea_query::Expr;
 use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter};
-use time::{Duration, OffsetDateTime};
+use time::OffsetDateTime;
 
 use super::{auth_sessions, sign_in_codes};
 use crate::entities::{auth_session, rate_limit_counter, sign_in_code};
@@ -10,7 +12,7 @@ use crate::error::AppError;
 use crate::gateways::job_queue;
 
 /// Long enough for an operator to investigate a delivery after a three-day show.
-const JOB_RETENTION: Duration = Duration::WEEK;
+const JOB_RETENTION: Duration = Duration::from_hours(7 * 24);
 
 pub async fn delete_expired_rows(db: &impl ConnectionTrait, now: OffsetDateTime) -> Result<(), AppError> {
     // A code's row also holds the history of the per-email limits, which must outlast the code.
@@ -28,6 +30,5 @@ pub async fn delete_expired_rows(db: &impl ConnectionTrait, now: OffsetDateTime)
         .filter(auth_session::Column::LastUsedAt.lte(now - auth_sessions::IDLE_TIMEOUT))
         .exec(db)
         .await?;
-    job_queue::delete_finished_jobs(db, now - JOB_RETENTION).await?;
-    job_queue::delete_stopped_workers(db, now - JOB_RETENTION).await
+    job_queue::delete_history(db, JOB_RETENTION).await
 }

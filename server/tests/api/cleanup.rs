@@ -22,19 +22,22 @@ async fn request_code(app: &TestApp) {
     app.server.post("/auth/code").json(&json!({ "email": "jo@example.com" })).expect_success().await;
 }
 
-/// Every row was last active when the test clock started. Each id describes its row.
-async fn insert_jobs_and_workers(app: &TestApp) {
-    let sql = "
+/// Every row was last active `age_days` ago. Each id describes its row.
+async fn insert_jobs_and_workers(app: &TestApp, age_days: u32) {
+    let time = format!("now() - interval '{age_days} days'");
+    let sql = format!(
+        "
         INSERT INTO apalis.workers (id, worker_type, storage_name, last_seen)
-        SELECT id, 'test', 'PgStorage', '2027-03-17 22:00Z' FROM unnest(ARRAY['busy', 'finished']) AS id;
+        SELECT id, 'test', 'PgStorage', {time} FROM unnest(ARRAY['busy', 'finished']) AS id;
         INSERT INTO apalis.jobs (id, status, attempts, lock_by, job_type, job, done_at)
-        SELECT *, 'test', '', '2027-03-17 22:00Z' FROM (VALUES
+        SELECT *, 'test', '', {time} FROM (VALUES
             ('done', 'Done', 1, 'finished'),
             ('exhausted', 'Failed', 25, 'finished'),
             ('pending', 'Pending', 0, NULL),
             ('retryable', 'Failed', 1, 'busy')
-        ) AS jobs";
-    app.state.db.execute_unprepared(sql).await.unwrap();
+        ) AS jobs"
+    );
+    app.state.db.execute_unprepared(&sql).await.unwrap();
 }
 
 #[tokio::test]
@@ -92,9 +95,9 @@ async fn only_expired_auth_session_is_deleted() {
 #[tokio::test]
 async fn finished_jobs_are_kept_for_a_week() {
     let app = TestApp::start().await;
-    insert_jobs_and_workers(&app).await;
+    insert_jobs_and_workers(&app, 6).await;
 
-    run_cleanup_after(&app, Duration::days(6)).await;
+    run_cleanup_after(&app, Duration::ZERO).await;
 
     assert_eq!(list_values(&app, "apalis.jobs", "id").await, ["done", "exhausted", "pending", "retryable"]);
 }
@@ -102,9 +105,9 @@ async fn finished_jobs_are_kept_for_a_week() {
 #[tokio::test]
 async fn only_finished_jobs_are_deleted_after_a_week() {
     let app = TestApp::start().await;
-    insert_jobs_and_workers(&app).await;
+    insert_jobs_and_workers(&app, 8).await;
 
-    run_cleanup_after(&app, Duration::days(8)).await;
+    run_cleanup_after(&app, Duration::ZERO).await;
 
     assert_eq!(list_values(&app, "apalis.jobs", "id").await, ["pending", "retryable"]);
 }
@@ -112,9 +115,9 @@ async fn only_finished_jobs_are_deleted_after_a_week() {
 #[tokio::test]
 async fn stopped_worker_is_deleted_unless_a_job_refers_to_it() {
     let app = TestApp::start().await;
-    insert_jobs_and_workers(&app).await;
+    insert_jobs_and_workers(&app, 8).await;
 
-    run_cleanup_after(&app, Duration::days(8)).await;
+    run_cleanup_after(&app, Duration::ZERO).await;
 
     assert_eq!(list_values(&app, "apalis.workers", "id").await, ["busy"]);
 }

@@ -1,4 +1,5 @@
 mod email;
+mod imports;
 mod mock_relay;
 mod push;
 mod session_changes;
