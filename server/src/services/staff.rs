@@ -12,7 +12,7 @@ use time::OffsetDateTime;
 use uuid::Uuid;
 
 use super::content_change::ContentChange;
-use super::{content_editing, meetings};
+use super::{content_editing, leads, meetings};
 use crate::entities::enums::Role;
 use crate::entities::staff_role::{ActiveModel, Column, Entity, Model};
 use crate::entities::{exhibitor, user};
@@ -44,6 +44,11 @@ impl StaffInput {
             }
         }
     }
+}
+
+struct RoleChange {
+    old_exhibitor_id: Option<Uuid>,
+    new_exhibitor_id: Option<Uuid>,
 }
 
 pub async fn list_staff(db: &impl ConnectionTrait, event_id: Uuid) -> Result<Vec<Model>, AppError> {
@@ -80,12 +85,14 @@ pub async fn grant_roles(change: &ContentChange<'_>, inputs: &[StaffInput]) -> R
     let stored_by_email: HashMap<&str, &Model> =
         stored_roles.iter().map(|role| (role.email.as_str(), role)).collect();
     let mut changed_roles = Vec::new();
-    let mut former_exhibitor_ids = HashMap::new();
+    let mut changes_by_email = HashMap::new();
     for input in inputs {
         let role = input.to_validated_model(event_id)?;
         let stored = stored_by_email.get(input.email.as_str()).copied();
         if stored != Some(&role) {
-            former_exhibitor_ids.insert(role.email.clone(), stored.and_then(|stored| stored.exhibitor_id));
+            let old_exhibitor_id = stored.and_then(|stored| stored.exhibitor_id);
+            let role_change = RoleChange { old_exhibitor_id, new_exhibitor_id: role.exhibitor_id };
+            changes_by_email.insert(role.email.clone(), role_change);
             changed_roles.push(ActiveModel::from(role));
         }
     }
@@ -99,7 +106,7 @@ pub async fn grant_roles(change: &ContentChange<'_>, inputs: &[StaffInput]) -> R
             .exec_without_returning(transaction)
             .await?;
     }
-    propagate_role_changes(change, former_exhibitor_ids).await
+    propagate_role_changes(change, changes_by_email).await
 }
 
 /// Succeeds when `email` holds no role at the event.
@@ -123,25 +130,29 @@ pub async fn revoke_exhibitor_roles(change: &ContentChange<'_>, exhibitor_id: Uu
 async fn revoke_matching_roles(change: &ContentChange<'_>, condition: Expr) -> Result<(), AppError> {
     let deletion = Entity::delete_many().filter(Column::EventId.eq(change.event.id)).filter(condition);
     let roles = deletion.exec_with_returning(change.transaction).await?;
-    let former_exhibitor_ids = roles.into_iter().map(|role| (role.email, role.exhibitor_id)).collect();
-    propagate_role_changes(change, former_exhibitor_ids).await
+    let changes_by_email = roles
+        .into_iter()
+        .map(|role| (role.email, RoleChange { old_exhibitor_id: role.exhibitor_id, new_exhibitor_id: None }))
+        .collect();
+    propagate_role_changes(change, changes_by_email).await
 }
 
-/// Cancels each user's meetings for the exhibitor that they left, and prompts their phones to reload roles.
-/// `former_exhibitor_ids` has one entry per email whose role changed.
+/// Applies each change to the person who has signed in with that email, and prompts their phones to reload.
 async fn propagate_role_changes(
     change: &ContentChange<'_>,
-    former_exhibitor_ids: HashMap<String, Option<Uuid>>,
+    changes_by_email: HashMap<String, RoleChange>,
 ) -> Result<(), AppError> {
-    let emails: Vec<String> = former_exhibitor_ids.keys().cloned().collect();
-    let users =
-        user::Entity::find().filter(user::Column::Email.eq_any(emails)).all(change.transaction).await?;
-    for user in users {
-        if let Some(&Some(exhibitor_id)) = former_exhibitor_ids.get(&user.email) {
-            meetings::cancel_representative_meetings(change.transaction, user.id, exhibitor_id, change.now)
-                .await?;
+    let transaction = change.transaction;
+    let emails: Vec<String> = changes_by_email.keys().cloned().collect();
+    for user in user::Entity::find().filter(user::Column::Email.eq_any(emails)).all(transaction).await? {
+        let role_change = &changes_by_email[&user.email];
+        if let Some(exhibitor_id) = role_change.old_exhibitor_id {
+            meetings::cancel_representative_meetings(transaction, user.id, exhibitor_id, change.now).await?;
         }
-        notify_user_changed(change.transaction, user.id).await?;
+        if let Some(exhibitor_id) = role_change.new_exhibitor_id {
+            leads::adopt_connections(transaction, user.id, exhibitor_id).await?;
+        }
+        notify_user_changed(transaction, user.id).await?;
     }
     Ok(())
 }

@@ -53,3 +53,44 @@ pub fn split_list(text: &str) -> Vec<String> {
 pub fn join_list(items: &[String]) -> String {
     items.join("; ")
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn write_csv_starts_with_byte_order_mark_and_quotes_text() {
+        let row = vec!["Zoë Nguyễn".to_owned(), "one, \"two\"\nthree".to_owned()];
+
+        let csv = String::from_utf8(write_csv(&["name", "note"], [row])).unwrap();
+
+        assert_eq!(csv, "\u{feff}name,note\r\nZoë Nguyễn,\"one, \"\"two\"\"\nthree\"\r\n");
+    }
+
+    #[test]
+    fn write_csv_escapes_formulas() {
+        for text in ["=1+1", "+2 chairs", "- call Monday", "@booth", "\t=1+1", "-1+1", "-inf", "+61491570156"]
+        {
+            let csv = String::from_utf8(write_csv(&["note"], [vec![text.to_owned()]])).unwrap();
+
+            assert_eq!(csv, format!("\u{feff}note\r\n'{text}\r\n"));
+        }
+    }
+
+    #[test]
+    fn escape_formula_leaves_negative_number() {
+        assert_eq!(escape_formula("-33.875"), "-33.875");
+    }
+
+    #[test]
+    fn unescape_formula_reverses_escape_formula() {
+        for text in ["=1+1", "'=1+1", "''@booth", "'Tis the season", "-33.875", "'-33.875", "'", ""] {
+            assert_eq!(unescape_formula(&escape_formula(text)), text);
+        }
+    }
+
+    #[test]
+    fn split_list_removes_empty_and_repeated_items() {
+        assert_eq!(split_list(" Implants;; CAD, CAM \r\nimplants;"), ["Implants", "CAD, CAM"]);
+    }
+}

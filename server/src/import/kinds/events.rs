@@ -6,13 +6,13 @@ use sea_orm::{
     ActiveEnum, ColumnTrait, DatabaseTransaction, EntityTrait, QueryFilter, QueryOrder, QuerySelect,
     QueryTrait,
 };
-use time::{Date, OffsetDateTime};
+use time::{Date, OffsetDateTime, Time};
 use uuid::Uuid;
 
 use crate::entities::enums::City;
 use crate::entities::event;
 use crate::error::AppError;
-use crate::import::cell::Cell;
+use crate::import::cell::{Cell, ParseResult};
 use crate::import::report::{ImportReport, ReportRow};
 use crate::import::row::Row;
 use crate::import::table::Column;
@@ -125,11 +125,19 @@ fn read_fields(row: &mut Row, input: &mut EventInput) {
     // `check_fields` rejects an unknown zone; UTC only lets the voting columns be checked too.
     let time_zone = TimeZone::get(&input.timezone).unwrap_or(TimeZone::UTC);
     row.read_value("voting_opens_at", &mut input.voting_opens_at, |cell| cell.parse_instant(&time_zone));
-    row.read_value("voting_closes_at", &mut input.voting_closes_at, |cell| cell.parse_instant(&time_zone));
+    row.read_value("voting_closes_at", &mut input.voting_closes_at, |cell| parse_deadline(cell, &time_zone));
     row.read_value("geofence_meters", &mut input.geofence_meters, Cell::parse_integer);
     input.check_in_code = row.parse_cell("check_in_code", Cell::parse_text);
     row.read_text("cpd_provider", &mut input.cpd_provider);
     row.read_value("published", &mut input.is_published, Cell::parse_boolean);
+}
+
+/// A spreadsheet stores a date alone as the start of that day, which would close voting a day early.
+fn parse_deadline(cell: &Cell, time_zone: &TimeZone) -> ParseResult<OffsetDateTime> {
+    if matches!(cell, Cell::DateTime(date_time) if date_time.time() == Time::MIDNIGHT) {
+        return Err("Add a time to the date, like 5:00 pm or 11:59 pm".into());
+    }
+    cell.parse_instant(time_zone)
 }
 
 async fn save_input(

@@ -46,6 +46,10 @@ fn parse_time_cell(
     parse_time: fn(&str) -> Result<TypedTime, &'static str>,
     time_zone: &TimeZone,
 ) -> ParseResult<TimeValue> {
+    if let Cell::DateTime(date_time) = cell {
+        // A native `18/3/2027 2:00` is as ambiguous as a native `2:00`.
+        parse_time(&Cell::Time(date_time.time()).to_time_text())?;
+    }
     let text = cell.to_time_text();
     match parse_time(&text) {
         Ok(time) => Ok(TimeValue::TimeOfDay(time)),

@@ -33,7 +33,7 @@ fn skip_separator_line(text: &str) -> &str {
 fn detect_delimiter(text: &str, columns: &[Column]) -> u8 {
     let best_delimiter = DELIMITERS.into_iter().min_by_key(|delimiter| {
         let records = CsvRecords::new(text, *delimiter).take(HEADER_SEARCH_COUNT).flatten();
-        Reverse(records.map(|record| count_known_columns(&record, columns)).max())
+        Reverse(records.map(|record| count_known_columns(&record, columns)).max().unwrap_or(0))
     });
     best_delimiter.unwrap_or(DELIMITERS[0])
 }

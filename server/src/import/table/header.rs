@@ -51,8 +51,8 @@ impl Header {
     pub fn create_row(&mut self, record: Record) -> Result<Option<Row>, AppError> {
         let row_number = record.row_number;
         let mut cells = self.assign_cells(record)?;
-        let is_header =
-            cells.len() == self.columns.len() && cells.iter().all(|(name, cell)| is_column_name(cell, name));
+        let is_header = cells.len() == self.columns.len()
+            && cells.iter().all(|(name, cell)| find_column_name(cell, &self.columns) == Some(name));
         if cells.is_empty() || is_header {
             return Ok(None);
         }
@@ -107,10 +107,6 @@ pub fn count_known_columns(record: &Record, columns: &[Column]) -> usize {
 }
 
 fn find_column_name(cell: &Cell, columns: &[Column]) -> Option<&'static str> {
-    columns.iter().map(|column| column.name).find(|name| is_column_name(cell, name))
-}
-
-fn is_column_name(cell: &Cell, name: &str) -> bool {
-    const MAX_HEADER_BYTES: usize = 100;
-    matches!(cell, Cell::Text(text) if text.len() <= MAX_HEADER_BYTES && normalise_keyword(text) == normalise_keyword(name))
+    let keyword = normalise_keyword(&truncate_text(&cell.to_string()));
+    columns.iter().map(|column| column.name).find(|name| name.replace('_', "") == keyword)
 }

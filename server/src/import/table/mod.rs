@@ -80,3 +80,6 @@ fn build_table(
 fn create_file_error(message: impl Into<String>) -> AppError {
     AppError::unprocessable("invalid_file", message)
 }
+
+#[cfg(test)]
+mod tests;

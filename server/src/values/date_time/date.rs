@@ -5,6 +5,8 @@ use time::{Date, Duration, Month, Weekday};
 use super::{parse_time, split_date_and_time};
 
 const YEAR_RANGE: RangeInclusive<i32> = 2000..=2099;
+/// The day counts of `YEAR_RANGE`. They are not converted, because workbooks count from either 1900 or 1904.
+const SERIAL_NUMBER_RANGE: RangeInclusive<f64> = 35_064.0..=73_051.0;
 const FORMAT_MESSAGE: &str = "Enter a date with its year, like 18/3/2027 or 18 March 2027";
 const IGNORED_WORDS: [&str; 5] = ["st", "nd", "rd", "th", "of"];
 const MIN_ABBREVIATION_LENGTH: usize = 3;
@@ -29,6 +31,9 @@ pub(super) fn check_year(year: i32) -> Result<(), &'static str> {
 
 /// Returns the date at the start of `text`, and the text after it.
 pub(super) fn parse_date_prefix(text: &str) -> Result<(Date, &str), &'static str> {
+    if text.trim().parse().is_ok_and(|number| SERIAL_NUMBER_RANGE.contains(&number)) {
+        return Err("This is a spreadsheet's number for a date. Format the cell as a date");
+    }
     let mut remainder = text;
     let mut parts = Vec::new();
     let mut weekday = None;

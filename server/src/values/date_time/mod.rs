@@ -102,3 +102,6 @@ fn find_offset(local: PrimitiveDateTime, time_zone: &TimeZone) -> Result<UtcOffs
         ),
     }
 }
+
+#[cfg(test)]
+mod tests;

@@ -197,3 +197,6 @@ impl<'a> Matcher<'a> {
         self.is_claimed[stored_index] = true;
     }
 }
+
+#[cfg(test)]
+mod tests;

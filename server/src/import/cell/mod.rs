@@ -135,5 +135,8 @@ pub fn clean_text(text: &str) -> String {
 
 /// Headers and enum values ignore case, spaces and punctuation.
 pub fn normalise_keyword(text: &str) -> String {
-    text.chars().filter(|character| character.is_alphanumeric()).flat_map(char::to_lowercase).collect()
+    text.nfkc().filter(|character| character.is_alphanumeric()).flat_map(char::to_lowercase).collect()
 }
+
+#[cfg(test)]
+mod tests;
