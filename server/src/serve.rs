@@ -5,6 +5,7 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use anyhow::Context;
+use axum::Router;
 use axum::serve::ListenerExt;
 use tokio::net::{TcpListener, TcpSocket};
 use tokio::signal::unix::{SignalKind, signal};
@@ -15,12 +16,12 @@ use crate::config::ServeConfig;
 use crate::gateways::change_notifications::ChangeListener;
 use crate::gateways::clock::SystemClock;
 use crate::gateways::mail::SmtpMailer;
-use crate::state::AppState;
+use crate::state::{AppState, ShutdownGuard};
 use crate::{database, jobs, router};
 
 /// Every open app connects at once after a change, which overflows the default backlog.
 const LISTEN_BACKLOG: u32 = 4096;
-/// Longer than any job. A job that is interrupted runs again.
+/// Longer than any API request or job. A job that is interrupted runs again.
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(25);
 
 /// Serves until SIGINT or SIGTERM, then completes the requests and jobs in progress.
@@ -37,17 +38,30 @@ pub async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
     start_change_listener(&state).await?;
     jobs::start_workers(&state);
     tracing::info!(address = %listener.local_addr()?, "listening");
+    tokio::spawn(serve_http(listener, router::create_router(state.clone()), state.shutdown.create_guard()));
+
+    shutdown_signal.await;
+    tokio::time::timeout(SHUTDOWN_TIMEOUT, state.shutdown.stop_tasks())
+        .await
+        .with_context(|| format!("requests or jobs were still in progress after {SHUTDOWN_TIMEOUT:?}"))
+}
+
+/// Holds `shutdown_guard` until the requests in progress have completed.
+async fn serve_http(
+    listener: TcpListener,
+    router: Router,
+    shutdown_guard: ShutdownGuard,
+) -> std::io::Result<()> {
     let listener = listener.tap_io(|stream| {
         if let Err(error) = stream.set_nodelay(true) {
             tracing::warn!(%error, "cannot set TCP_NODELAY");
         }
     });
-
-    let service = router::create_router(state.clone()).into_make_service_with_connect_info::<SocketAddr>();
-    axum::serve(listener, service).with_graceful_shutdown(shutdown_signal).await?;
-    tokio::time::timeout(SHUTDOWN_TIMEOUT, state.shutdown.stop_tasks())
+    let service = router.into_make_service_with_connect_info::<SocketAddr>();
+    let mut signal_guard = shutdown_guard.clone();
+    axum::serve(listener, service)
+        .with_graceful_shutdown(async move { signal_guard.wait_for_shutdown().await })
         .await
-        .with_context(|| format!("background tasks did not stop within {SHUTDOWN_TIMEOUT:?}"))
 }
 
 /// Feeds `state.change_hub` until shutdown. Returns when `LISTEN` is active.

@@ -67,7 +67,7 @@ impl Deref for AppState {
     }
 }
 
-/// Stops the tasks that axum's graceful shutdown does not cover: WebSockets, the listener and the workers.
+/// Stops the HTTP server, the WebSockets, the change listener and the workers, and waits for them.
 #[derive(Default)]
 pub struct Shutdown(watch::Sender<bool>);
 

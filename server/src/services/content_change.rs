@@ -8,7 +8,8 @@ use sea_orm::{ActiveModelTrait, DatabaseTransaction, EntityTrait, QuerySelect};
 use time::OffsetDateTime;
 use uuid::Uuid;
 
-use super::notices::program_changes::{ProgramChangeJob, SessionChange, detect_session_change};
+use super::notices::program_changes::ProgramChangeJob;
+use super::notices::session_change::{SessionChange, detect_session_change};
 use crate::entities::{event, session, tombstone};
 use crate::error::AppError;
 use crate::gateways::{change_notifications, job_queue};
@@ -51,6 +52,10 @@ impl<'a> ContentChange<'a> {
     }
 
     /// `finish` notifies the users who starred the session, if its time, room or status changed.
+    pub fn record_session_edit(&mut self, before: &session::Model, after: &session::Model) {
+        self.session_changes.extend(detect_session_change(before, Some(after), self.now));
+    }
+
     pub fn record_session_update(&mut self, update: SessionUpdate) {
         self.session_changes.extend(detect_session_change(&update.before, update.after.as_ref(), self.now));
     }

@@ -7,6 +7,7 @@ pub mod email;
 pub mod program_changes;
 pub mod push;
 mod retry;
+pub mod session_change;
 mod session_text;
 pub mod time_text;
 
@@ -15,8 +16,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use program_changes::SessionState;
-pub use program_changes::count_session_recipients;
+use session_change::SessionState;
+pub use session_change::count_session_recipients;
 
 use crate::entities::session;
 use crate::error::AppError;
@@ -72,7 +73,7 @@ impl Job for NoticeJob {
 }
 
 impl NoticeJob {
-    /// A retry must not follow the notice of a later change, and send its readers to the previous room.
+    /// A retry that followed the notice of a later change would direct users to the previous time or room.
     async fn is_superseded(&self, db: &impl ConnectionTrait) -> Result<bool, AppError> {
         let (Some(session_id), Some(announced_state)) = (self.notice.session_id, &self.announced_state)
         else {

@@ -72,6 +72,9 @@ async fn record_outcomes(
     let unreached_ids = job.user_ids.iter().filter(|user_id| !reached_ids.contains(user_id));
     let (retry_ids, email_ids): (Vec<Uuid>, Vec<Uuid>) =
         unreached_ids.partition(|user_id| failure_count < MAX_ATTEMPTS && failed_ids.contains(user_id));
+    if invalid_tokens.is_empty() && retry_ids.is_empty() && email_ids.is_empty() {
+        return Ok(());
+    }
 
     let transaction = db.begin().await?;
     auth_sessions::clear_push_tokens(&transaction, &invalid_tokens).await?;
