@@ -9,7 +9,7 @@ use tokio::sync::watch;
 
 use crate::config::ServeConfig;
 use crate::database;
-use crate::gateways::change_notifications::ChangeHub;
+use crate::gateways::change_notifications::{BatchNotifier, ChangeHub};
 use crate::gateways::clock::Clock;
 use crate::gateways::mail::Mailer;
 use crate::gateways::push_relay::PushRelay;
@@ -30,6 +30,7 @@ pub struct Dependencies {
     pub storage: Arc<dyn ObjectStore>,
     pub push_relay: Option<PushRelay>,
     pub content_cache: ContentCache,
+    pub batch_notifier: BatchNotifier,
     pub change_hub: ChangeHub,
     pub shutdown: Shutdown,
 }
@@ -44,6 +45,7 @@ impl AppState {
         let storage = storage::open_store(&config.storage)?;
         let push_relay = PushRelay::from_config(&config)?;
         let db = database::connect_pool(&config.database).await?;
+        let batch_notifier = BatchNotifier::spawn(db.clone());
         Ok(Self(Arc::new(Dependencies {
             config,
             db,
@@ -53,6 +55,7 @@ impl AppState {
             storage,
             push_relay,
             content_cache: ContentCache::default(),
+            batch_notifier,
             change_hub: ChangeHub::default(),
             shutdown: Shutdown::default(),
         })))

@@ -1,9 +1,11 @@
 //! Announces changes to every server instance through PostgreSQL's `NOTIFY`.
 //! Inside a transaction, an announcement is delivered on commit and discarded on rollback.
 
+mod batch;
 mod hub;
 mod listener;
 
+pub use batch::BatchNotifier;
 pub use hub::{ChangeHub, Subscription, Update};
 pub use listener::ChangeListener;
 use sea_orm::{ConnectionTrait, DbBackend, Statement};
@@ -25,18 +27,19 @@ pub async fn notify_content_changed(
     event_id: Uuid,
     revision: i64,
 ) -> Result<(), AppError> {
-    send_notification(db, &Change::Content { event_id, revision }).await
+    send_notifications(db, &[Change::Content { event_id, revision }]).await
 }
 
 /// Makes the open apps of `user_id` refetch their own data, and closes the sockets of revoked tokens.
 pub async fn notify_user_changed(db: &impl ConnectionTrait, user_id: Uuid) -> Result<(), AppError> {
-    send_notification(db, &Change::User { user_id }).await
+    send_notifications(db, &[Change::User { user_id }]).await
 }
 
-async fn send_notification(db: &impl ConnectionTrait, change: &Change) -> Result<(), AppError> {
-    let payload = serde_json::to_string(change).map_err(AppError::internal)?;
-    let values = [CHANNEL.into(), payload.into()];
-    db.execute_raw(Statement::from_sql_and_values(DbBackend::Postgres, "SELECT pg_notify($1, $2)", values))
-        .await?;
+async fn send_notifications(db: &impl ConnectionTrait, changes: &[Change]) -> Result<(), AppError> {
+    let payloads: Vec<String> =
+        changes.iter().map(serde_json::to_string).collect::<Result<_, _>>().map_err(AppError::internal)?;
+    let sql = "SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload";
+    let values = [CHANNEL.into(), payloads.into()];
+    db.execute_raw(Statement::from_sql_and_values(DbBackend::Postgres, sql, values)).await?;
     Ok(())
 }

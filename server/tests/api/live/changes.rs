@@ -98,3 +98,17 @@ async fn user_change_does_not_reach_another_user() {
 
     assert_no_message_pending(&app, &mut socket).await;
 }
+
+#[tokio::test]
+async fn batched_user_changes_reach_each_user() {
+    let app = start_listening_app().await;
+    let (first_user, second_user) = (app.create_user().await, app.create_user().await);
+    let mut first_socket = connect_user(&app, &first_user).await;
+    let mut second_socket = connect_user(&app, &second_user).await;
+
+    app.state.batch_notifier.enqueue_user_change(first_user.id);
+    app.state.batch_notifier.enqueue_user_change(second_user.id);
+
+    assert_eq!(receive_message(&mut first_socket).await, json!({ "type": "userChanged" }));
+    assert_eq!(receive_message(&mut second_socket).await, json!({ "type": "userChanged" }));
+}
