@@ -33,7 +33,7 @@ export function createEventRow(event: SeedEvent, now: Date): ImportRow {
 
 /**
  * Returns the rows of each import kind, with each kind after those that it refers to.
- * The events share one program; a shorter event takes its first days and their speakers.
+ * The events share one program; a shorter event takes its first days.
  */
 export function createContentRows(
   event: SeedEvent,
@@ -42,11 +42,9 @@ export function createContentRows(
 ): Record<string, ImportRow[]> {
   const getImageFileName = (name: string): string => imageFileNames.get(name) ?? '';
   const sessions = readSeedFile('sessions').filter(({ day }) => Number(day) <= Number(event.day_count));
-  const speakerNames = new Set(sessions.flatMap((session) => session.speakers.split('; ')));
-  const speakers = readSeedFile('speakers').filter(({ name }) => speakerNames.has(name));
 
   return {
-    speakers: speakers.map((row) => ({ ...row, photo: getImageFileName(row.name) })),
+    speakers: readSeedFile('speakers').map((row) => ({ ...row, photo: getImageFileName(row.name) })),
     sessions: sessions.map((row) => ({ ...row, date: getEventDate(event, Number(row.day), now) })),
     exhibitors: readSeedFile('exhibitors').map((row) => ({ ...row, logo: getImageFileName(row.name) })),
     sponsors: readSeedFile('sponsors').map((row) => ({ ...row, logo: getImageFileName(row.name) })),

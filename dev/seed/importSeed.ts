@@ -14,22 +14,25 @@ import type { CliRunner } from '../scripts/lib/server';
 export async function importSeed(runCli: CliRunner, now: Date): Promise<void> {
   const directory = await mkdtemp(path.join(tmpdir(), 'cuspid-seed-'));
 
-  async function importRows(kind: string, rows: ImportRow[], ...options: string[]): Promise<void> {
-    const filePath = path.join(directory, `${kind}.csv`);
+  async function writeCsv(name: string, rows: ImportRow[]): Promise<string> {
+    const filePath = path.join(directory, `${name}.csv`);
     await writeFile(filePath, unparse(rows));
-    await runCli('import', kind, filePath, ...options);
+    return filePath;
   }
 
   try {
     const imageFileNames = await writeImages(directory);
     const events = readSeedFile('events');
     const eventRows = events.map((event) => createEventRow(event, now));
-    await importRows('events', eventRows);
-    for (const event of events) {
-      for (const [kind, rows] of Object.entries(createContentRows(event, imageFileNames, now))) {
-        await importRows(kind, rows, '--event', event.slug);
-      }
-    }
+    await runCli('import', 'events', await writeCsv('events', eventRows));
+    // The events load in parallel because a debug build encodes images slowly.
+    await Promise.all(
+      events.map(async (event) => {
+        for (const [kind, rows] of Object.entries(createContentRows(event, imageFileNames, now))) {
+          await runCli('import', kind, await writeCsv(`${event.slug}-${kind}`, rows), '--event', event.slug);
+        }
+      }),
+    );
     await runCli('add-organiser', TEST_LOGINS.organiser);
   } finally {
     await rm(directory, { recursive: true });

@@ -17,7 +17,7 @@ export type SeedRows = {
     check_in_code: string;
   };
   /** `day` counts from 1. */
-  sessions: { day: string; speakers: string };
+  sessions: { day: string };
   speakers: { name: string };
   exhibitors: { name: string };
   sponsors: { name: string };
