@@ -8,7 +8,7 @@ use serde_json::{Value, json};
 
 use crate::support::{TestApp, TestUser, await_with_timeout};
 
-async fn start_listening_app() -> TestApp {
+pub async fn start_listening_app() -> TestApp {
     let app = TestApp::start().await;
     start_change_listener(&app.state).await.unwrap();
     app
@@ -23,14 +23,14 @@ async fn send_token(socket: &mut TestWebSocket, token: &str) {
 }
 
 /// Returns a socket that has received `ready`.
-async fn connect_user(app: &TestApp, user: &TestUser) -> TestWebSocket {
+pub async fn connect_user(app: &TestApp, user: &TestUser) -> TestWebSocket {
     let mut socket = open_socket(app).await;
     send_token(&mut socket, &user.token).await;
     assert_eq!(receive_message(&mut socket).await["type"], "ready");
     socket
 }
 
-async fn receive_message(socket: &mut TestWebSocket) -> Value {
+pub async fn receive_message(socket: &mut TestWebSocket) -> Value {
     await_with_timeout("a message", socket.receive_json()).await
 }
 
