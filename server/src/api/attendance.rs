@@ -118,8 +118,8 @@ pub async fn create_attendance(
 ) -> Result<Json<DoorScanResponse>, AppError> {
     let AttendanceRequest { session_id, occurred_at, attendee } = request;
     let attendee = attendee.try_into()?;
-    let now = state.clock.now();
+    let (db, notifier, now) = (&state.db, &state.batch_notifier, state.clock.now());
     let scan =
-        attendance::record_door_scan(&state.db, user.id, session_id, &attendee, occurred_at, now).await?;
+        attendance::record_door_scan(db, notifier, user.id, session_id, &attendee, occurred_at, now).await?;
     Ok(Json(scan.into()))
 }

@@ -140,9 +140,9 @@ pub async fn create_check_in(
     ValidatedJson(request): ValidatedJson<CheckInRequest>,
 ) -> Result<Json<CheckInResponse>, AppError> {
     let CheckInRequest { event_id, occurred_at, method } = request;
-    let now = state.clock.now();
+    let method = method.try_into()?;
+    let (db, notifier, now) = (&state.db, &state.batch_notifier, state.clock.now());
     let check_in =
-        check_ins::submit_check_in(&state.db, user.id, event_id, method.try_into()?, occurred_at, now)
-            .await?;
+        check_ins::submit_check_in(db, notifier, user.id, event_id, method, occurred_at, now).await?;
     Ok(Json(check_in.into()))
 }

@@ -3,10 +3,11 @@
 
 use jiff::Timestamp;
 use jiff::tz::TimeZone;
-use time::{Duration, OffsetDateTime, UtcOffset};
+use time::{Duration, OffsetDateTime};
 
 use crate::entities::event;
 use crate::error::AppError;
+use crate::values::date_time::to_local_time;
 
 /// Extends `list_utc_offsets` on both sides of the event, for registration, voting and late scans.
 const OFFSET_RANGE_MARGIN: Duration = Duration::days(366);
@@ -22,8 +23,7 @@ pub fn get_time_zone(event: &event::Model) -> Result<TimeZone, AppError> {
 
 /// Returns `instant` with the offset that applies at the venue, so that its date and time are local.
 pub fn to_event_time(event: &event::Model, instant: OffsetDateTime) -> Result<OffsetDateTime, AppError> {
-    let offset = get_time_zone(event)?.to_offset(to_timestamp(instant)?);
-    Ok(instant.to_offset(UtcOffset::from_whole_seconds(offset.seconds()).map_err(AppError::internal)?))
+    Ok(to_local_time(instant, &get_time_zone(event)?))
 }
 
 /// Lists the offsets around the event in ascending order, so that the app needs no time zone database.

@@ -182,3 +182,10 @@ async fn deletion_by_last_organiser_keeps_back_office_access() {
 
     assert_eq!(find_tables_containing(&app, &user.email).await, ["organisers"]);
 }
+
+#[tokio::test]
+async fn deletion_notifies_open_connections() {
+    let fixture = EntranceFixture::create().await;
+
+    fixture.assert_attendee_is_notified(fixture.attendee.delete("/account")).await;
+}

@@ -9,7 +9,7 @@ use uuid::Uuid;
 use crate::entities::attendance::{self, ActiveModel, Column, Entity};
 use crate::entities::session;
 use crate::error::AppError;
-use crate::gateways::change_notifications::notify_user_changed;
+use crate::gateways::change_notifications::BatchNotifier;
 use crate::services::check_ins::{self, AttendeeKey, CheckIn};
 use crate::services::{event_time, published_content, roles};
 
@@ -26,6 +26,7 @@ pub struct DoorScan {
 /// A scan for a cancelled session is kept, because it may have been queued before the cancellation.
 pub async fn record_door_scan(
     db: &impl ConnectionTrait,
+    notifier: &BatchNotifier,
     staff_user_id: Uuid,
     session_id: Uuid,
     attendee: &AttendeeKey,
@@ -34,16 +35,17 @@ pub async fn record_door_scan(
 ) -> Result<DoorScan, AppError> {
     let session = published_content::get_session(db, session_id).await?;
     let event = roles::require_kiosk_staff(db, staff_user_id, session.event_id).await?;
-    let check_in = check_ins::check_in_attendee(db, &event, attendee, occurred_at, now).await?;
+    let check_in = check_ins::store_staff_scan(db, &event, attendee, occurred_at, now).await?;
 
     let registration_id = check_in.registration.id;
     let occurred_at = event_time::cap_occurred_at(occurred_at, now);
-    if let Some(attendance) = insert_first_scan(db, registration_id, session_id, occurred_at).await? {
-        notify_user_changed(db, check_in.registration.user_id).await?;
-        return Ok(DoorScan { check_in, session, recorded_at: attendance.recorded_at, is_repeat: false });
-    }
-    let attendance = keep_earliest_scan(db, registration_id, session_id, occurred_at).await?;
-    Ok(DoorScan { check_in, session, recorded_at: attendance.recorded_at, is_repeat: true })
+    let (attendance, is_repeat) =
+        match insert_first_scan(db, registration_id, session_id, occurred_at).await? {
+            Some(attendance) => (attendance, false),
+            None => (keep_earliest_scan(db, registration_id, session_id, occurred_at).await?, true),
+        };
+    notifier.enqueue_user_change(check_in.registration.user_id);
+    Ok(DoorScan { check_in, session, recorded_at: attendance.recorded_at, is_repeat })
 }
 
 /// Returns `None` when the registration already has a row for the session.

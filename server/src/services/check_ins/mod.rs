@@ -14,7 +14,7 @@ use crate::entities::enums::RegistrationStatus;
 use crate::entities::event;
 use crate::entities::registration::{self, ActiveModel, Column, Entity};
 use crate::error::AppError;
-use crate::gateways::change_notifications::notify_user_changed;
+use crate::gateways::change_notifications::{BatchNotifier, notify_user_changed};
 
 /// How long after the event a queued self check-in is still accepted. Staff scans have no deadline.
 const SELF_CHECK_IN_UPLOAD_PERIOD: Duration = Duration::hours(24);
@@ -50,6 +50,7 @@ pub struct CheckIn {
 /// Checks in the user, or with `CheckInMethod::Kiosk` the attendee whom the user scanned.
 pub async fn submit_check_in(
     db: &impl ConnectionTrait,
+    notifier: &BatchNotifier,
     user_id: Uuid,
     event_id: Uuid,
     method: CheckInMethod,
@@ -63,13 +64,28 @@ pub async fn submit_check_in(
         }
         CheckInMethod::Kiosk(attendee) => {
             let event = roles::require_kiosk_staff(db, user_id, event_id).await?;
-            check_in_attendee(db, &event, &attendee, occurred_at, now).await
+            let check_in = store_staff_scan(db, &event, &attendee, occurred_at, now).await?;
+            notifier.enqueue_user_change(check_in.registration.user_id);
+            Ok(check_in)
         }
     }
 }
 
-/// Checks in `attendee` on behalf of kiosk staff or an organiser, whom the caller has authorised.
+/// Checks in `attendee` on behalf of an organiser.
 pub async fn check_in_attendee(
+    db: &impl ConnectionTrait,
+    event: &event::Model,
+    attendee: &AttendeeKey,
+    occurred_at: Option<OffsetDateTime>,
+    now: OffsetDateTime,
+) -> Result<CheckIn, AppError> {
+    let check_in = store_staff_scan(db, event, attendee, occurred_at, now).await?;
+    notify_user_changed(db, check_in.registration.user_id).await?;
+    Ok(check_in)
+}
+
+/// The caller authorises the staff member and announces the change.
+pub(super) async fn store_staff_scan(
     db: &impl ConnectionTrait,
     event: &event::Model,
     attendee: &AttendeeKey,
@@ -136,7 +152,6 @@ async fn store_check_in(
 
     let first_check_in = update.clone().filter(Column::Status.eq(RegistrationStatus::Registered));
     if let Some(registration) = first_check_in.exec_with_returning(db).await?.pop() {
-        notify_user_changed(db, registration.user_id).await?;
         return to_check_in(registration, false);
     }
 

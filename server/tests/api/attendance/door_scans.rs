@@ -133,3 +133,10 @@ async fn attendee_cannot_record_own_attendance() {
 
     assert_error(&response, StatusCode::FORBIDDEN, "kiosk_role_required");
 }
+
+#[tokio::test]
+async fn door_scan_notifies_attendee() {
+    let (fixture, session) = EntranceFixture::create_with_session().await;
+
+    fixture.assert_attendee_is_notified(fixture.upload_door_scan(&session, None)).await;
+}

@@ -191,3 +191,10 @@ async fn scan_without_attendee_is_rejected() {
 
     assert_field_error(&response, "badgeIdentifier");
 }
+
+#[tokio::test]
+async fn scan_notifies_attendee() {
+    let fixture = EntranceFixture::create().await;
+
+    fixture.assert_attendee_is_notified(fixture.upload_scan(None)).await;
+}

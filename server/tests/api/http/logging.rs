@@ -7,7 +7,7 @@ use tokio::io::{AsyncBufReadExt, BufReader, Lines};
 use tokio::process::{Child, ChildStdout, Command};
 
 use crate::check_ins::EntranceFixture;
-use crate::support::TestApp;
+use crate::support::{TestApp, await_with_timeout};
 
 /// Starts a second instance on the database of `app`. It must send no mail: port 0 accepts no connection.
 fn spawn_server(app: &TestApp) -> Child {
@@ -31,7 +31,8 @@ fn spawn_server(app: &TestApp) -> Child {
 async fn read_records_until(lines: &mut Lines<BufReader<ChildStdout>>, last_message: &str) -> Vec<Value> {
     let mut records: Vec<Value> = Vec::new();
     while records.last().is_none_or(|record| record["fields"]["message"] != last_message) {
-        let line = lines.next_line().await.unwrap().expect("the server exited");
+        let line =
+            await_with_timeout(last_message, lines.next_line()).await.unwrap().expect("the server exited");
         records.push(serde_json::from_str(&line).unwrap());
     }
     records
