@@ -1,0 +1,65 @@
+import { type AxiosAdapter, type AxiosInstance, type AxiosResponse, create as createAxios } from 'axios';
+import { z } from 'zod';
+
+import { MS_PER_SECOND } from '@/constants/time';
+
+import { ApiError, NetworkError } from './errors';
+
+const REQUEST_TIMEOUT_MS = 15 * MS_PER_SECOND;
+
+const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+});
+
+/** Its requests reject only with `ApiError` or `NetworkError`. */
+export type ApiClient = AxiosInstance;
+
+interface ApiClientOptions {
+  baseUrl: string;
+  adapter?: AxiosAdapter;
+  /** A client has one token for its lifetime, so a request can never be sent as another user. */
+  token?: string;
+  onUnauthorized?: () => void;
+  onServerTime?: (epochMs: number) => void;
+}
+
+export function createApiClient({
+  baseUrl,
+  adapter,
+  token,
+  onUnauthorized,
+  onServerTime,
+}: ApiClientOptions): ApiClient {
+  const client = createAxios({
+    baseURL: baseUrl,
+    adapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    validateStatus: () => true,
+  });
+
+  function checkResponse(response: AxiosResponse): AxiosResponse {
+    if (isApiSuccess(response)) {
+      const serverTime = Date.parse(response.headers.date);
+      if (!Number.isNaN(serverTime)) onServerTime?.(serverTime);
+      return response;
+    }
+    const { data: errorBody } = errorBodySchema.safeParse(response.data);
+    if (!errorBody) throw new NetworkError(`Response with status ${response.status} is not from the API`);
+    if (response.status === 401) onUnauthorized?.();
+    throw new ApiError(response.status, errorBody);
+  }
+
+  // An AxiosError holds the request's headers and body, so only its message is passed on.
+  client.interceptors.response.use(checkResponse, (error: Error) =>
+    Promise.reject(new NetworkError(error.message)),
+  );
+  return client;
+}
+
+/** A captive portal responds with status 200 and HTML, which axios leaves as a string. */
+function isApiSuccess({ status, data }: AxiosResponse): boolean {
+  return status === 204 || (status >= 200 && status < 300 && typeof data === 'object' && data !== null);
+}

@@ -1,0 +1,16 @@
+export const schedule = {
+  title: 'My Schedule',
+  tab: 'Schedule',
+  clash: 'Clash',
+  emptyTitle: 'Nothing planned yet',
+  emptyMessage: 'Your schedule is empty — add sessions from the Program.',
+  browse: 'Browse the Program',
+  remove: 'Remove',
+  removed: 'Removed from My Schedule',
+  remindersOff: 'Reminders are off',
+  openSettings: 'Open settings',
+  turnOn: 'Turn on',
+  reminderAt: 'Reminder {{time}}',
+  reminderBody: 'Starts at {{time}}',
+  channelName: 'Schedule reminders',
+} as const;
