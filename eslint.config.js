@@ -2,7 +2,22 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 // A directory of src/ may import only from the directories after it.
-const LAYERS = ['app', 'components', 'hooks', 'providers', 'sync', 'queries', 'stores', 'api', 'services', 'helpers', 'i18n', 'tokens', 'constants', 'types'];
+const LAYERS = [
+  'app',
+  'components',
+  'hooks',
+  'providers',
+  'sync',
+  'queries',
+  'stores',
+  'api',
+  'services',
+  'helpers',
+  'i18n',
+  'tokens',
+  'constants',
+  'types',
+];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,

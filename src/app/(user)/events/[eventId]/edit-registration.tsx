@@ -1,0 +1,1 @@
+export { EditRegistrationScreen as default } from '@/components/registration/RegistrationScreen';

@@ -1,0 +1,1 @@
+export { CreateRegistrationScreen as default } from '@/components/registration/RegistrationScreen';

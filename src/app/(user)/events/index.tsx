@@ -1,0 +1,1 @@
+export { EventPickerScreen as default } from '@/components/events/EventPickerScreen';

@@ -1,0 +1,1 @@
+export { PastEventsScreen as default } from '@/components/events/PastEventsScreen';

@@ -1,0 +1,48 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useEvent } from '@/providers/contexts';
+import { CITY_GRADIENTS } from '@/tokens/colors';
+
+import { HighlightCard } from './HighlightCard';
+import { HomeHeader } from './HomeHeader';
+import { ProgramTile, ScheduleTile } from './PlanningTiles';
+import { BadgeTile } from '../badge/BadgeTile';
+import { GradientBackdrop } from '../ui/GradientBackdrop';
+import { LightStatusBar } from '../ui/LightStatusBar';
+import { TopInset } from '../ui/TopInset';
+
+export function HomeScreen(): ReactNode {
+  const gradient = CITY_GRADIENTS[useEvent().city];
+  const [isScrolled, setIsScrolled] = useState(false);
+  return (
+    <View className="flex-1">
+      <LightStatusBar />
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      >
+        <View>
+          <GradientBackdrop gradient={gradient} />
+          <TopInset />
+          <HomeHeader />
+        </View>
+        <View className="-mt-10 gap-3 px-4 pb-4">
+          <HighlightCard />
+          <View className="flex-row flex-wrap gap-2">
+            <ProgramTile />
+            <ScheduleTile />
+            <BadgeTile />
+          </View>
+        </View>
+      </ScrollView>
+      {/* Keeps the light status bar legible once light content scrolls under it. */}
+      {isScrolled && (
+        <View className="absolute inset-x-0 top-0" style={{ backgroundColor: gradient[0] }}>
+          <TopInset />
+        </View>
+      )}
+    </View>
+  );
+}

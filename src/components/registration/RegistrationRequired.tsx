@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { getEventPhase } from '@/helpers/events/eventDates';
+import { useNow } from '@/hooks/device/useDeviceState';
+import { useRegistrations } from '@/hooks/registration/useRegistrations';
+import { t } from '@/i18n';
+import { useEvent } from '@/providers/contexts';
+
+import { LoadBoundary } from '../ui/LoadBoundary';
+import { ScrollFrame } from '../ui/ScrollFrame';
+import { StatusView } from '../ui/StatusView';
+
+/** The content of a screen that needs an active registration when there is none. `reason` says what it unlocks. */
+export function RegistrationRequired({ reason }: { reason: string }): ReactNode {
+  const event = useEvent();
+  const hasEnded = getEventPhase(event, useNow()) === 'ended';
+  const { data: registrations, loadState } = useRegistrations();
+  const isCancelled = registrations.some(
+    ({ eventId, status }) => eventId === event.id && status === 'cancelled',
+  );
+
+  return (
+    <ScrollFrame>
+      <LoadBoundary loadState={loadState}>
+        {hasEnded ? (
+          <StatusView
+            icon="history"
+            title={t('registration.endedTitle')}
+            message={t('registration.endedMessage')}
+            action={{ label: t('registration.seeEvents'), onPress: () => router.push('/events') }}
+          />
+        ) : (
+          <StatusView
+            icon="badge"
+            title={t(isCancelled ? 'events.status.cancelled' : 'registration.requiredTitle')}
+            message={reason}
+            action={{
+              label: t('events.register'),
+              onPress: () => router.push(`/events/${event.id}/register`),
+            }}
+          />
+        )}
+      </LoadBoundary>
+    </ScrollFrame>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+
+import { getReminderTime } from '@/helpers/schedule/reminders';
+import { formatTime } from '@/helpers/time/formatTime';
+import { useNow } from '@/hooks/device/useDeviceState';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
+import { useLeadMinutes } from '@/hooks/settings/useLeadMinutes';
+import { t } from '@/i18n';
+import { useEvent } from '@/providers/contexts';
+import type { Tone } from '@/tokens/colors';
+import type { ScheduleItem } from '@/types/api';
+
+import { SwipeToRemove } from './SwipeToRemove';
+import { AgendaCard } from '../program/AgendaCard';
+import { Pill } from '../ui/Pill';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: t('schedule.remove') }];
+
+interface ScheduleCardProps {
+  item: ScheduleItem;
+  isClashing: boolean;
+  tone: Tone;
+  pills: ReactNode;
+  onPress: () => void;
+  onRemove: () => void;
+}
+
+/** The parts that sessions and meetings share in My Schedule: clash, reminder and removal. */
+export function ScheduleCard({
+  item,
+  isClashing,
+  tone,
+  pills,
+  onPress,
+  onRemove,
+}: ScheduleCardProps): ReactNode {
+  return (
+    <SwipeToRemove onRemove={onRemove}>
+      <AgendaCard
+        timeRange={item}
+        title={item.title}
+        subtitle={item.location}
+        tone={isClashing ? 'danger' : tone}
+        isCancelled={item.status === 'cancelled'}
+        pills={
+          <>
+            {isClashing && <Pill tone="critical" icon="warning" label={t('schedule.clash')} />}
+            {pills}
+            <ReminderPill item={item} />
+          </>
+        }
+        onPress={onPress}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={onRemove}
+      />
+    </SwipeToRemove>
+  );
+}
+
+function ReminderPill({ item }: { item: ScheduleItem }): ReactNode {
+  const event = useEvent();
+  const isPermitted = useNotificationPermission() === 'granted';
+  const reminderTime = getReminderTime(item, useLeadMinutes().leadMinutes, useNow());
+  if (!isPermitted || reminderTime === null) return null;
+  return (
+    <Pill icon="notification" label={t('schedule.reminderAt', { time: formatTime(event, reminderTime) })} />
+  );
+}

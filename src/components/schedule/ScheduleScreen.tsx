@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { findClashingItemIds } from '@/helpers/schedule/clashes';
+import { getItemKey } from '@/helpers/schedule/scheduleItems';
+import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
+import { useScheduleItems } from '@/hooks/schedule/useScheduleItems';
+import { t } from '@/i18n';
+
+import { ReminderBanner } from './ReminderBanner';
+import { StarredSessionRow } from './StarredSessionRow';
+import { DayHeading } from '../program/DayHeading';
+import { ListFrame } from '../ui/ListFrame';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { StatusView } from '../ui/StatusView';
+
+export function ScheduleScreen(): ReactNode {
+  const { data: items, loadState } = useScheduleItems();
+  const permission = useNotificationPermission();
+  const clashingIds = findClashingItemIds(items);
+
+  return (
+    <>
+      <ScreenHeader title={t('schedule.title')} />
+      <ListFrame
+        items={items}
+        loadState={loadState}
+        keyExtractor={getItemKey}
+        header={
+          items.length > 0 &&
+          permission &&
+          permission !== 'granted' && <ReminderBanner permission={permission} />
+        }
+        renderItem={({ item, index }) => (
+          // The key stops a recycled row from inheriting another item's open swipe action.
+          <View key={getItemKey(item)} className="pb-2">
+            <DayHeading instant={item.startsAt} previousInstant={items[index - 1]?.startsAt} />
+            {item.sessionId && (
+              <StarredSessionRow
+                item={item}
+                sessionId={item.sessionId}
+                isClashing={clashingIds.has(item.id)}
+              />
+            )}
+          </View>
+        )}
+        emptyView={
+          <StatusView
+            icon="star"
+            title={t('schedule.emptyTitle')}
+            message={t('schedule.emptyMessage')}
+            action={{ label: t('schedule.browse'), onPress: () => router.navigate('/program') }}
+          />
+        }
+      />
+    </>
+  );
+}

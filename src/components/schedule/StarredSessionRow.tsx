@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useContent } from '@/hooks/content/useContent';
+import { useRemoveStar } from '@/hooks/schedule/useRemoveStar';
+import type { ScheduleItem } from '@/types/api';
+
+import { ScheduleCard } from './ScheduleCard';
+import { SessionPills } from '../program/SessionPills';
+import { STREAM_TONES } from '../program/streamTones';
+
+interface StarredSessionRowProps {
+  item: ScheduleItem;
+  sessionId: string;
+  isClashing: boolean;
+}
+
+export function StarredSessionRow({ item, sessionId, isClashing }: StarredSessionRowProps): ReactNode {
+  const removeStar = useRemoveStar();
+  const session = useContent('sessions').data.find(({ id }) => id === sessionId);
+  return (
+    <ScheduleCard
+      item={item}
+      isClashing={isClashing}
+      tone={session ? STREAM_TONES[session.stream] : 'secondary'}
+      pills={session && <SessionPills session={session} />}
+      onPress={() => router.push(`/sessions/${sessionId}`)}
+      onRemove={() => removeStar(sessionId, item)}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { useTodaysEventSelection } from '@/hooks/events/useTodaysEventSelection';
+import { useNotificationTaps } from '@/hooks/schedule/useNotificationTaps';
+import { useReminderSync } from '@/hooks/schedule/useReminderSync';
+import { useBackgroundSync } from '@/hooks/sync/useBackgroundSync';
+import { useConnectivityToast } from '@/hooks/sync/useConnectivityToast';
+
+/** Runs the effects that last while a user is signed in. As a leaf, its re-renders affect no screen. */
+export function BackgroundTasks(): null {
+  useBackgroundSync();
+  useConnectivityToast();
+  useTodaysEventSelection();
+  useReminderSync();
+  useNotificationTaps();
+  return null;
+}

@@ -1,0 +1,63 @@
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { MS_PER_SECOND } from '@/constants/time';
+import { useRejectionNotice } from '@/hooks/sync/useQueue';
+import { t } from '@/i18n';
+import { useAppScope } from '@/providers/contexts';
+
+import { BottomInset } from '../ui/BottomInset';
+import { NoticeBar } from '../ui/NoticeBar';
+
+const TOAST_DURATION_MS = 4 * MS_PER_SECOND;
+const ACTION_TOAST_DURATION_MS = 8 * MS_PER_SECOND;
+
+/** Floats above the tab bar or footer of every screen. */
+export function NoticeLayer(): ReactNode {
+  return (
+    <View pointerEvents="box-none" className="absolute inset-x-4 bottom-20 gap-2">
+      <RejectionNotice />
+      <ToastNotice />
+      <BottomInset />
+    </View>
+  );
+}
+
+function RejectionNotice(): ReactNode {
+  const notice = useRejectionNotice();
+  if (!notice) return null;
+  return (
+    <NoticeBar
+      isError
+      message={t('common.rejected', { message: notice.message })}
+      action={{ label: t('common.dismiss'), onPress: notice.dismissNotice }}
+    />
+  );
+}
+
+function ToastNotice(): ReactNode {
+  const { toast, hideToast } = useStore(useAppScope().toastStore);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [hideToast, toast]);
+
+  // A toast's action belongs to the user who is signing out.
+  useEffect(() => hideToast, [hideToast]);
+
+  function handleActionPress(): void {
+    hideToast();
+    toast?.action?.onPress();
+  }
+
+  if (!toast) return null;
+  return (
+    <NoticeBar
+      message={toast.message}
+      action={toast.action && { label: toast.action.label, onPress: handleActionPress }}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { NotificationTarget } from '@/types/reminder';
+
+import { useServices } from '../device/useServices';
+import { useOpenEvent } from '../events/useEvents';
+
+export function useOpenNotificationTarget(): (target: NotificationTarget) => void {
+  const openEvent = useOpenEvent();
+  return ({ eventId, sessionId }) => {
+    openEvent(eventId, '/schedule');
+    if (sessionId) router.push(`/sessions/${sessionId}`);
+  };
+}
+
+/** Opens the item of each notification that the user taps. */
+export function useNotificationTaps(): void {
+  const { notifications } = useServices();
+  const openTarget = useEffectEvent(useOpenNotificationTarget());
+  useEffect(() => notifications.onNotificationTap((target) => openTarget(target)), [notifications]);
+}
