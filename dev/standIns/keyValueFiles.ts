@@ -1,0 +1,15 @@
+import type { KeyValueStorage } from '@/services/deviceServices';
+import type { FileService } from '@/services/fileService';
+import { removeKeys } from '@/stores/storageKeys';
+
+const KEY_PREFIX = 'cuspid.dev.files/';
+
+/** Keeps each file as one entry of `storage`. */
+export function createKeyValueFiles(storage: KeyValueStorage): FileService {
+  return {
+    readFile: (fileName) => storage.getItem(KEY_PREFIX + fileName),
+    writeFile: (fileName, content) => storage.setItem(KEY_PREFIX + fileName, content),
+    deleteFile: (fileName) => storage.removeItem(KEY_PREFIX + fileName),
+    deleteAllFiles: () => removeKeys(storage, KEY_PREFIX),
+  };
+}

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+
+import { findActiveRegistration } from '@/helpers/registration/findActiveRegistration';
+import type {
+  Event,
+  Exhibitor,
+  Registration,
+  ScheduleItem,
+  Session,
+  Speaker,
+  Sponsor,
+  User,
+} from '@/types/api';
+
+import { HttpError } from './FakeRouter';
+import {
+  createEvent,
+  createExhibitor,
+  createRegistration,
+  createSession,
+  createSpeaker,
+  createUser,
+} from '../factories';
+
+/** The rows that several domains of the fake API share. Added rows belong to `event` and `user` by default. */
+export class FakeData {
+  events: Event[] = [];
+  users: User[] = [];
+  sessions: Session[] = [];
+  speakers: Speaker[] = [];
+  exhibitors: Exhibitor[] = [];
+  sponsors: Sponsor[] = [];
+  registrations: Registration[] = [];
+  stars: { id: string; userId: string; sessionId: string }[] = [];
+  meetingItems: ScheduleItem[] = [];
+  readonly usersByToken = new Map<string, User>();
+
+  readonly event = this.addEvent();
+  readonly user = this.addUser({ email: 'priya@example.com' });
+
+  addEvent(overrides?: Partial<Event>) {
+    return appendRow(this.events, createEvent(overrides));
+  }
+
+  addUser(overrides?: Partial<User>) {
+    return appendRow(this.users, createUser(overrides));
+  }
+
+  addSession(overrides?: Partial<Session>): Session {
+    return appendRow(this.sessions, createSession({ eventId: this.event.id, ...overrides }));
+  }
+
+  addStarredSession(overrides?: Partial<Session>) {
+    const session = this.addSession(overrides);
+    this.stars.push({ id: randomUUID(), userId: this.user.id, sessionId: session.id });
+    return session;
+  }
+
+  addSpeaker(overrides?: Partial<Speaker>) {
+    return appendRow(this.speakers, createSpeaker(overrides));
+  }
+
+  addExhibitor(overrides?: Partial<Exhibitor>): Exhibitor {
+    return appendRow(this.exhibitors, createExhibitor({ eventId: this.event.id, ...overrides }));
+  }
+
+  addRegistration(overrides?: Partial<Registration>): Registration {
+    return appendRow(
+      this.registrations,
+      createRegistration({ eventId: this.event.id, userId: this.user.id, ...overrides }),
+    );
+  }
+
+  createToken(user: User) {
+    const token = randomUUID();
+    this.usersByToken.set(token, user);
+    return token;
+  }
+
+  listRegistrations(user: User) {
+    return this.registrations.filter(({ userId }) => userId === user.id);
+  }
+
+  requireRegistration(user: User, eventId: string) {
+    const registration = findActiveRegistration(this.listRegistrations(user), eventId);
+    if (registration) return registration;
+    throw new HttpError(403, { code: 'registration_required', message: 'Register for this event first.' });
+  }
+}
+
+export function appendRow<Row>(rows: Row[], row: Row) {
+  rows.push(row);
+  return row;
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import type { DeviceServices } from '@/services/deviceServices';
+
+import { FakeDisplay } from './FakeDisplay';
+import { FakeLocation } from './FakeLocation';
+import { FakeSharing } from './FakeSharing';
+import { FakeStorage } from './FakeStorage';
+import { Emitter } from '../../dev/standIns/Emitter';
+import { InMemoryNotifications } from '../../dev/standIns/InMemoryNotifications';
+import { createKeyValueFiles } from '../../dev/standIns/keyValueFiles';
+import { FakeApi } from '../fakeApi/FakeApi';
+
+/** A phone and the server that it reaches. Its state outlives each launch of the app. */
+export class FakeDevice implements DeviceServices {
+  readonly api = new FakeApi();
+  readonly apiUrl = 'https://api.example.com';
+  readonly httpAdapter = this.api.adapter;
+  readonly storage = new FakeStorage();
+  readonly secureStorage = new FakeStorage();
+  readonly files = createKeyValueFiles(this.storage);
+  readonly sharing = new FakeSharing();
+  readonly notifications = new InMemoryNotifications();
+  readonly location = new FakeLocation();
+  readonly display = new FakeDisplay();
+  readonly crashReporter = { setUserId: jest.fn(), reportError: jest.fn() };
+  readonly createId = randomUUID;
+  readonly playHaptic = jest.fn();
+  readonly openSystemSettings = jest.fn(async () => {});
+  readonly openUrl = jest.fn(async (_url: string) => {});
+
+  private readonly connectivity = new Emitter<boolean>();
+  private readonly foreground = new Emitter<boolean>();
+
+  onConnectivityChange(listener: (isOnline: boolean) => void) {
+    listener(!this.api.isOffline);
+    return this.connectivity.addListener(listener);
+  }
+
+  onForegroundChange(listener: (isForeground: boolean) => void) {
+    return this.foreground.addListener(listener);
+  }
+
+  setAirplaneMode(isEnabled: boolean) {
+    this.api.setOffline(isEnabled);
+    this.connectivity.emitValue(!isEnabled);
+  }
+
+  setForeground(isForeground: boolean) {
+    this.foreground.emitValue(isForeground);
+  }
+}
