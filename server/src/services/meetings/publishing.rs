@@ -13,7 +13,7 @@ use uuid::Uuid;
 
 use super::listing::SlotView;
 use crate::entities::meeting_slot::{ActiveModel, Column, Entity};
-use crate::entities::{event, exhibitor};
+use crate::entities::{event, exhibitor, registration};
 use crate::error::AppError;
 use crate::services::{event_time, published_content, roles};
 
@@ -100,14 +100,15 @@ async fn insert_run(
     // Only after a repeat do the stored periods equal the requested ones.
     let skip_overlaps = OnConflict::new().do_nothing().to_owned();
     Entity::insert_many(new_slots).on_conflict(skip_overlaps).exec_without_returning(&transaction).await?;
-    let slots = Entity::find()
+    let rows = Entity::find()
+        .find_also_related(registration::Entity)
         .filter(Column::ExhibitorId.eq(exhibitor_id))
         .filter(Column::PublisherUserId.eq(user_id))
         .filter(Column::StartsAt.between(first_period.start, last_period.start))
         .order_by_asc(Column::StartsAt)
         .all(&transaction)
         .await?;
-    let stored_periods: Vec<_> = slots.iter().map(|slot| slot.starts_at..slot.ends_at).collect();
+    let stored_periods: Vec<_> = rows.iter().map(|(slot, _)| slot.starts_at..slot.ends_at).collect();
     if stored_periods != periods {
         return Err(AppError::unprocessable(
             "slot_overlap",
@@ -116,7 +117,9 @@ async fn insert_run(
     }
 
     transaction.commit().await?;
-    Ok(slots.into_iter().map(|slot| SlotView::new(slot, user_id, now)).collect())
+    let views =
+        rows.into_iter().map(|(slot, attendee)| SlotView { attendee, ..SlotView::new(slot, user_id, now) });
+    Ok(views.collect())
 }
 
 fn list_future_periods(run: &SlotRun, now: OffsetDateTime) -> Vec<Range<OffsetDateTime>> {

@@ -1,0 +1,2 @@
+mod scanning;
+mod stored;
