@@ -5,6 +5,7 @@ mod notes;
 mod sources;
 
 pub use contact_requests::{ContactRequest, list_contact_requests, request_contact};
+use futures_util::TryFutureExt;
 pub use notes::{LeadNote, save_note, validate_note};
 use sea_orm::ActiveValue::Set;
 use sea_orm::sea_query::Expr;
@@ -45,9 +46,9 @@ pub async fn list_leads(
         .filter(Column::ExhibitorId.eq(exhibitor_id))
         .order_by_desc(Column::CreatedAt)
         .order_by_desc(Column::Id)
-        .all(db)
-        .await?;
-    let mut notes_by_lead_id = notes::group_notes(db, user_id, Column::ExhibitorId.eq(exhibitor_id)).await?;
+        .all(db);
+    let notes = notes::group_notes(db, user_id, Column::ExhibitorId.eq(exhibitor_id));
+    let (leads, mut notes_by_lead_id) = tokio::try_join!(leads.map_err(AppError::from), notes)?;
     let leads = leads
         .into_iter()
         .map(|lead| LeadWithNotes { notes: notes_by_lead_id.remove(&lead.id).unwrap_or_default(), lead });
