@@ -3,6 +3,7 @@ mod cancellation;
 mod fixture;
 mod indirect_cancellation;
 mod listing;
+mod live_updates;
 mod publishing;
 mod runs;
 mod schedule;
