@@ -20,6 +20,9 @@ CREATE TABLE registrations (
     CHECK ((status = 'checkedIn') = (checked_in_at IS NOT NULL))
 );
 CREATE INDEX ON registrations (event_id, updated_at);
+-- For an event that is absent from the statistics, the planner expects one row, and scans the whole event
+-- instead of using a unique index. By default, statistics are refreshed only after 10% of the rows change.
+ALTER TABLE registrations SET (autovacuum_analyze_scale_factor = 0, autovacuum_analyze_threshold = 200);
 
 -- Tells a kiosk that fetches only changed roster rows that an account deletion removed a registration.
 CREATE TABLE deleted_registrations (
