@@ -21,7 +21,7 @@ const createProject = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@sentry/react-native|standard-navigation|nativewind|@shopify/flash-list|@gorhom|@noble|uuid|nanoid))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@sentry/react-native|standard-navigation|nativewind|@shopify/flash-list|@noble|uuid|nanoid))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

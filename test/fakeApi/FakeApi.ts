@@ -2,6 +2,12 @@ import { FakeData } from './FakeData';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeRouter } from './FakeRouter';
 import { addAuthRoutes } from './routes/auth';
+import { addExhibitorRoutes } from './routes/exhibitors';
+import { addCheckInRoutes } from './routes/checkIns';
+import { addConnectionRoutes } from './routes/connections';
+import { addMeetingRoutes } from './routes/meetings';
+import { addCpdRoutes } from './routes/cpd';
+import { addSyncRoutes } from './routes/sync';
 import { addContentRoutes } from './routes/content';
 import { addRegistrationRoutes } from './routes/registrations';
 import { addScheduleRoutes } from './routes/schedule';
@@ -10,6 +16,12 @@ import { addSettingsRoutes } from './routes/settings';
 /** An in-memory fake of the server. A route module that has rows of its own returns them. */
 export class FakeApi extends FakeNetwork {
   readonly settings = addSettingsRoutes(this.router);
+  readonly exhibitors = addExhibitorRoutes(this.router, this.data);
+  readonly checkIns = addCheckInRoutes(this.router, this.data);
+  readonly connections = addConnectionRoutes(this.router, this.data);
+  readonly meetings = addMeetingRoutes(this.router, this.data);
+  readonly cpd = addCpdRoutes(this.router, this.data);
+  readonly sync = addSyncRoutes(this.router, this.data);
 
   constructor() {
     super(new FakeData(), new FakeRouter());

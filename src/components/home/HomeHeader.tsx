@@ -8,6 +8,7 @@ import { useActiveRegistration } from '@/hooks/registration/useRegistrations';
 import { t } from '@/i18n';
 import { useEvent } from '@/providers/contexts';
 
+import { ScanShortcut } from '../connections/ScanShortcut';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -23,6 +24,7 @@ export function HomeHeader(): ReactNode {
         <AppText variant="label" color="onDark" numberOfLines={1} className="flex-1">
           {formatGreeting(now, registration?.firstName)}
         </AppText>
+        <ScanShortcut />
         <IconButton
           icon="settings"
           color="onDark"

@@ -8,8 +8,19 @@ import { HighlightCard } from './HighlightCard';
 import { HomeHeader } from './HomeHeader';
 import { ProgramTile, ScheduleTile } from './PlanningTiles';
 import { BadgeTile } from '../badge/BadgeTile';
+import { CheckInTile } from '../checkIn/CheckInTile';
+import { ConnectionsHomeRow } from '../connections/ConnectionsHomeRow';
+import { CpdHomeRow } from '../cpd/CpdHomeRow';
+import { ExhibitorsTile } from '../exhibitors/ExhibitorsTile';
+import { KioskHomeRow } from '../kiosk/KioskHomeRow';
+import { LeadsHomeRow } from '../leads/LeadsHomeRow';
+import { MeetingsHomeRow } from '../meetings/MeetingsHomeRow';
+import { SpeakersTile } from '../speakers/SpeakersTile';
+import { SponsorsTile } from '../sponsors/SponsorsTile';
+import { VotingTile } from '../voting/VotingTile';
 import { GradientBackdrop } from '../ui/GradientBackdrop';
 import { LightStatusBar } from '../ui/LightStatusBar';
+import { RowGroup } from '../ui/RowGroup';
 import { TopInset } from '../ui/TopInset';
 
 export function HomeScreen(): ReactNode {
@@ -33,8 +44,20 @@ export function HomeScreen(): ReactNode {
           <View className="flex-row flex-wrap gap-2">
             <ProgramTile />
             <ScheduleTile />
+            <ExhibitorsTile />
+            <SpeakersTile />
+            <SponsorsTile />
+            <VotingTile />
             <BadgeTile />
+            <CheckInTile />
           </View>
+          <RowGroup>
+            <CpdHomeRow />
+            <ConnectionsHomeRow />
+            <LeadsHomeRow />
+            <MeetingsHomeRow />
+            <KioskHomeRow />
+          </RowGroup>
         </View>
       </ScrollView>
       {/* Keeps the light status bar legible once light content scrolls under it. */}

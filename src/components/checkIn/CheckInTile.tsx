@@ -1,0 +1,3 @@
+export function CheckInTile(): null {
+  return null;
+}

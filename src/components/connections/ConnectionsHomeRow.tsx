@@ -1,0 +1,3 @@
+export function ConnectionsHomeRow(): null {
+  return null;
+}

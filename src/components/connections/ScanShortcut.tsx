@@ -1,0 +1,3 @@
+export function ScanShortcut(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CpdExportOffer(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CpdHomeRow(): null {
+  return null;
+}

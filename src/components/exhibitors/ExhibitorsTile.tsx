@@ -1,0 +1,3 @@
+export function ExhibitorsTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function KioskHomeRow(): null {
+  return null;
+}

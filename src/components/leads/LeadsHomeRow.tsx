@@ -1,0 +1,3 @@
+export function LeadsHomeRow(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Exhibitor } from '@/types/api';
+
+export function RequestContactButton(_props: { exhibitor: Exhibitor }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MeetingsHomeRow(): null {
+  return null;
+}

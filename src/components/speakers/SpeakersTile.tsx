@@ -1,0 +1,3 @@
+export function SpeakersTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SponsorsTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VotingTile(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { MutationDefinition } from '../mutationDefinition';
+
+export const EXHIBITOR_MUTATIONS: MutationDefinition<unknown>[] = [];
