@@ -41,7 +41,7 @@ pub(super) async fn enqueue_emails(
     user_ids: &[Uuid],
 ) -> Result<(), AppError> {
     let create_job = |user_ids: &[Uuid]| {
-        EmailJob(NoticeJob { user_ids: user_ids.to_vec(), failure_count: 0, ..job.clone() })
+        EmailJob(NoticeJob { user_ids: user_ids.to_vec(), attempt_number: 1, ..job.clone() })
     };
     let email_jobs: Vec<_> = user_ids.chunks(USERS_PER_JOB).map(create_job).collect();
     job_queue::enqueue_jobs(db, &email_jobs).await
@@ -74,12 +74,12 @@ pub async fn deliver_notice(
     if failed_ids.is_empty() {
         return Ok(());
     }
-    let failure_count = job.failure_count + 1;
+    let failure_count = job.attempt_number;
     if failure_count >= MAX_ATTEMPTS {
         tracing::error!(user_ids = ?failed_ids, failure_count, "notice email discarded after the last attempt");
         return Ok(());
     }
-    let retry = EmailJob(NoticeJob { user_ids: failed_ids, failure_count, ..job });
+    let retry = EmailJob(job.into_retry(failed_ids));
     job_queue::enqueue_delayed_jobs(db, &[retry], calculate_retry_delay(failure_count)).await
 }
 

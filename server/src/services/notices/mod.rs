@@ -65,7 +65,8 @@ pub struct NoticeJob {
     pub user_ids: Vec<Uuid>,
     /// The state of the session `notice.session_id` that the text describes.
     announced_state: Option<SessionState>,
-    failure_count: u32,
+    /// Starts at 1 for push, and again for email.
+    attempt_number: u32,
 }
 
 impl Job for NoticeJob {
@@ -73,6 +74,14 @@ impl Job for NoticeJob {
 }
 
 impl NoticeJob {
+    /// A summary loses its times and rooms, because any of them can change again before the retry succeeds.
+    fn into_retry(mut self, user_ids: Vec<Uuid>) -> Self {
+        if self.notice.kind == NoticeKind::ScheduleChanged {
+            self.notice.body = session_text::SUMMARY_WITHOUT_DETAILS.to_owned();
+        }
+        Self { user_ids, attempt_number: self.attempt_number + 1, ..self }
+    }
+
     /// A retry that followed the notice of a later change would direct users to the previous time or room.
     async fn is_superseded(&self, db: &impl ConnectionTrait) -> Result<bool, AppError> {
         let (Some(session_id), Some(announced_state)) = (self.notice.session_id, &self.announced_state)
@@ -89,6 +98,6 @@ pub async fn enqueue_notice(
     user_id: Uuid,
     notice: Notice,
 ) -> Result<(), AppError> {
-    let job = NoticeJob { notice, user_ids: vec![user_id], announced_state: None, failure_count: 0 };
+    let job = NoticeJob { notice, user_ids: vec![user_id], announced_state: None, attempt_number: 1 };
     job_queue::enqueue_jobs(db, &[job]).await
 }

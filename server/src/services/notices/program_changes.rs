@@ -55,7 +55,7 @@ pub async fn create_notice_jobs(
             notice: notice.clone(),
             user_ids: user_ids.to_vec(),
             announced_state: announced_state.cloned(),
-            failure_count: 0,
+            attempt_number: 1,
         }));
     }
     Ok(notice_jobs)

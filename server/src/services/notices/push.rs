@@ -68,7 +68,7 @@ async fn record_outcomes(
         .map(|device| device.push_token.as_str())
         .collect();
 
-    let failure_count = job.failure_count + 1;
+    let failure_count = job.attempt_number;
     let unreached_ids = job.user_ids.iter().filter(|user_id| !reached_ids.contains(user_id));
     let (retry_ids, email_ids): (Vec<Uuid>, Vec<Uuid>) =
         unreached_ids.partition(|user_id| failure_count < MAX_ATTEMPTS && failed_ids.contains(user_id));
@@ -81,7 +81,7 @@ async fn record_outcomes(
     email::enqueue_emails(&transaction, &job, &email_ids).await?;
     if !retry_ids.is_empty() {
         tracing::warn!(user_count = retry_ids.len(), failure_count, "push failed; retrying");
-        let retry = NoticeJob { user_ids: retry_ids, failure_count, ..job };
+        let retry = job.into_retry(retry_ids);
         job_queue::enqueue_delayed_jobs(&transaction, &[retry], calculate_retry_delay(failure_count)).await?;
     }
     Ok(transaction.commit().await?)

@@ -11,6 +11,7 @@ use crate::error::AppError;
 
 /// Keeps a summary within the 4 KB that APNs and FCM accept.
 const MAX_LISTED_CHANGES: usize = 5;
+pub const SUMMARY_WITHOUT_DETAILS: &str = "Check your schedule before you head to your next session.";
 
 pub fn create_session_notice(event_id: Uuid, change: &SessionChange, description: &str) -> Notice {
     let (kind, title) = match (&change.before, &change.after) {

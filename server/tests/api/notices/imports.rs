@@ -84,3 +84,17 @@ async fn dry_run_gives_no_notice() {
 
     assert!(app.list_enqueued_notices(user.id).await.is_empty());
 }
+
+#[tokio::test]
+async fn retried_summary_omits_details_that_can_be_outdated() {
+    let (app, event, sessions) = start_with_program().await;
+    let user = create_user_with_stars(&app, &[&sessions[0], &sessions[1]]).await;
+    app.mailer.fail_next_message_to(&user.email);
+    import_program(&app, &event, "Theatre B", false).await;
+
+    app.run_jobs().await;
+
+    let message = &app.mailer.list_messages()[0];
+    assert_eq!(message.subject, "Sydney Dental Expo: 2 of your sessions have changed");
+    assert!(!message.text_body.contains("Theatre B"), "{}", message.text_body);
+}
