@@ -4,7 +4,7 @@ use axum::http::StatusCode;
 use cuspid_server::error::AppError;
 use cuspid_server::services::images::{ImageKind, MAX_IMAGE_BYTES, store_image};
 use image::codecs::jpeg::JpegEncoder;
-use image::{DynamicImage, GenericImageView, ImageEncoder, ImageFormat, RgbImage, RgbaImage};
+use image::{DynamicImage, GenericImageView, ImageEncoder, ImageFormat, RgbImage, Rgba, RgbaImage};
 use object_store::ObjectStoreExt;
 
 use crate::support::{TestApp, assert_error};
@@ -13,8 +13,12 @@ use crate::support::{TestApp, assert_error};
 const ROTATE_90_EXIF: &[u8] = b"II*\0\x08\0\0\0\x01\0\x12\x01\x03\0\x01\0\0\0\x06\0\0\0\0\0\0\0";
 
 pub fn create_transparent_png(width: u32, height: u32) -> Vec<u8> {
+    encode_png(&RgbaImage::new(width, height))
+}
+
+fn encode_png(image: &RgbaImage) -> Vec<u8> {
     let mut bytes = Cursor::new(Vec::new());
-    RgbaImage::new(width, height).write_to(&mut bytes, ImageFormat::Png).unwrap();
+    image.write_to(&mut bytes, ImageFormat::Png).unwrap();
     bytes.into_inner()
 }
 
@@ -107,6 +111,16 @@ async fn store_image_keeps_transparency_of_logo() {
     let key = upload_image(&app, ImageKind::Logo, create_transparent_png(8, 8)).await.unwrap();
 
     assert_eq!(download_image(&app, &key).await.get_pixel(0, 0).0, [0, 0, 0, 0]);
+}
+
+#[tokio::test]
+async fn store_image_does_not_darken_edges_of_transparent_logo() {
+    let app = TestApp::start().await;
+    let white_stripes = RgbaImage::from_fn(1280, 2, |x, _| Rgba([if x % 2 == 0 { 255 } else { 0 }; 4]));
+
+    let key = upload_image(&app, ImageKind::Logo, encode_png(&white_stripes)).await.unwrap();
+
+    assert_eq!(download_image(&app, &key).await.get_pixel(0, 0).0, [255, 255, 255, 128]);
 }
 
 #[tokio::test]

@@ -1,10 +1,8 @@
 //! Photos and logos: resized on upload, and stored under a key derived from their content.
 
-use std::io::Cursor;
+mod resizing;
 
 use bytes::Bytes;
-use image::codecs::jpeg::JpegEncoder;
-use image::{DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, Rgba, RgbaImage, imageops};
 use object_store::path::Path;
 use object_store::{ObjectStore, ObjectStoreExt};
 use sha2::{Digest, Sha256};
@@ -13,9 +11,6 @@ use tokio::sync::Semaphore;
 use crate::error::AppError;
 
 pub const MAX_IMAGE_BYTES: usize = 25 * 1024 * 1024;
-const MAX_PIXEL_COUNT: u64 = 65_000_000;
-const MAX_STORED_SIDE_PIXELS: u32 = 640;
-const JPEG_QUALITY: u8 = 85;
 const KEY_HASH_BYTES: usize = 16;
 
 /// An image at the pixel limit takes about 260 MB when decoded.
@@ -58,7 +53,13 @@ pub async fn resize_image(kind: ImageKind, upload: Bytes) -> Result<ResizedImage
     let task = tokio::task::spawn_blocking(move || {
         // The task owns the permit because it continues when the request is cancelled.
         let _permit = permit;
-        encode_image(kind, &decode_and_shrink(&upload)?).map_err(AppError::internal)
+        let image = resizing::decode_and_shrink(&upload)?;
+        let (bytes, extension) = match kind {
+            ImageKind::Photo => (resizing::encode_jpeg(&image)?, "jpg"),
+            ImageKind::Logo => (resizing::encode_png(&image)?, "png"),
+        };
+        let hash = hex::encode(&Sha256::digest(&bytes)[..KEY_HASH_BYTES]);
+        Ok(ResizedImage { key: format!("{hash}.{extension}"), bytes: bytes.into() })
     });
     task.await.map_err(AppError::internal)?
 }
@@ -84,7 +85,7 @@ pub async fn has_image(storage: &dyn ObjectStore, key: &str) -> Result<bool, App
     }
 }
 
-/// Returns `None` unless `key` has the form that `encode_image` generates, so no other object is served.
+/// Returns `None` unless `key` has the form that `resize_image` generates, so no other object is served.
 fn get_content_type(key: &str) -> Option<&'static str> {
     let (hash, extension) = key.split_once('.')?;
     hex::decode_to_slice(hash, &mut [0; KEY_HASH_BYTES]).ok()?;
@@ -95,60 +96,8 @@ fn get_content_type(key: &str) -> Option<&'static str> {
     }
 }
 
-fn decode_and_shrink(upload: &[u8]) -> Result<DynamicImage, AppError> {
-    let reader = ImageReader::new(Cursor::new(upload)).with_guessed_format().map_err(AppError::internal)?;
-    let mut decoder = reader.into_decoder().map_err(convert_decode_error)?;
-    let (width, height) = decoder.dimensions();
-    if u64::from(width) * u64::from(height) > MAX_PIXEL_COUNT {
-        return Err(create_pixel_limit_error());
-    }
-
-    let orientation = decoder.orientation().map_err(convert_decode_error)?;
-    let mut image = DynamicImage::from_decoder(decoder).map_err(convert_decode_error)?;
-    // `thumbnail` would also enlarge.
-    if width.max(height) > MAX_STORED_SIDE_PIXELS {
-        image = image.thumbnail(MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS);
-    }
-    image.apply_orientation(orientation);
-    Ok(image)
-}
-
-fn encode_image(kind: ImageKind, image: &DynamicImage) -> Result<ResizedImage, ImageError> {
-    let mut bytes = Vec::new();
-    let extension = match kind {
-        ImageKind::Photo => {
-            // JPEG has no alpha channel; without a background, transparent pixels become black.
-            let mut canvas = RgbaImage::from_pixel(image.width(), image.height(), Rgba([u8::MAX; 4]));
-            imageops::overlay(&mut canvas, &image.to_rgba8(), 0, 0);
-            let encoder = JpegEncoder::new_with_quality(&mut bytes, JPEG_QUALITY);
-            DynamicImage::from(canvas).into_rgb8().write_with_encoder(encoder)?;
-            "jpg"
-        }
-        ImageKind::Logo => {
-            image.to_rgba8().write_to(&mut Cursor::new(&mut bytes), ImageFormat::Png)?;
-            "png"
-        }
-    };
-    let hash = hex::encode(&Sha256::digest(&bytes)[..KEY_HASH_BYTES]);
-    Ok(ResizedImage { key: format!("{hash}.{extension}"), bytes: bytes.into() })
-}
-
-fn create_pixel_limit_error() -> AppError {
-    AppError::PayloadTooLarge("The image is larger than 65 megapixels.".to_owned())
-}
-
 fn create_not_found_error() -> AppError {
     AppError::not_found("image_not_found", "This image does not exist.")
-}
-
-fn convert_decode_error(error: ImageError) -> AppError {
-    match error {
-        ImageError::Limits(_) => create_pixel_limit_error(),
-        _ => AppError::unprocessable(
-            "invalid_image",
-            "The image cannot be read. Use a JPEG, PNG or WebP file.",
-        ),
-    }
 }
 
 fn convert_storage_error(error: object_store::Error) -> AppError {
