@@ -69,6 +69,10 @@ impl ImportedImages {
         }
     }
 
+    pub fn has_files(&self) -> bool {
+        !self.resized_images.is_empty()
+    }
+
     pub async fn store_files(&self) -> Result<(), AppError> {
         if let Some(storage) = &self.storage {
             for image in &self.resized_images {

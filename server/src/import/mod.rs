@@ -17,7 +17,8 @@ pub use image_files::{ImageSource, read_file_prefix};
 pub use kinds::Kind;
 use kinds::{ExhibitorSheet, SessionSheet, SpeakerSheet, SponsorSheet, events, staff};
 pub use report::{ChangedRow, ColumnChange, ImportReport, ReportRow, RowError};
-use sea_orm::{AccessMode, DatabaseConnection, IsolationLevel, TransactionTrait};
+use row::Row;
+use sea_orm::{AccessMode, DatabaseConnection, DatabaseTransaction, IsolationLevel, TransactionTrait};
 pub use table::{Column, MAX_FILE_BYTES};
 use time::OffsetDateTime;
 use uuid::Uuid;
@@ -47,30 +48,46 @@ pub async fn import_file(
     let ImportRequest { kind, event_id, file, images: image_source, is_dry_run } = request;
     let read_task = tokio::task::spawn_blocking(move || table::read_table(&file, kind.get_columns()));
     let mut table = read_task.await.map_err(AppError::internal)??;
-    // Resizing is slow, so it precedes the event's lock.
     let images = ImportedImages::load_files(&mut table, kind, image_source).await?;
 
-    let transaction = db.begin().await?;
-    let rows = table.rows;
-    let begin_change =
-        || async { ContentChange::begin(&transaction, require_event_id(event_id)?, now).await };
-    let mut report = match kind {
-        Kind::Events => events::import_events(&transaction, rows, now).await?,
-        Kind::Speakers => import_content::<SpeakerSheet>(begin_change().await?, rows, &images).await?,
-        Kind::Sessions => import_content::<SessionSheet>(begin_change().await?, rows, &images).await?,
-        Kind::Exhibitors => import_content::<ExhibitorSheet>(begin_change().await?, rows, &images).await?,
-        Kind::Sponsors => import_content::<SponsorSheet>(begin_change().await?, rows, &images).await?,
-        Kind::Staff => staff::import_staff(begin_change().await?, rows).await?,
-    };
-    report.ignored_columns = table.ignored_columns;
+    // Storage is slow, so images are stored after a trial run, while the event is not locked.
+    if !is_dry_run && images.has_files() {
+        let transaction = db.begin().await?;
+        let report = import_rows(&transaction, kind, event_id, table.rows.clone(), &images, now).await?;
+        transaction.rollback().await?;
+        if !report.errors.is_empty() {
+            return Ok(ImportReport { ignored_columns: table.ignored_columns, ..report });
+        }
+        images.store_files().await?;
+    }
 
+    let transaction = db.begin().await?;
+    let report = import_rows(&transaction, kind, event_id, table.rows, &images, now).await?;
     if is_dry_run || !report.errors.is_empty() {
         transaction.rollback().await?;
     } else {
-        images.store_files().await?;
         transaction.commit().await?;
     }
-    Ok(report)
+    Ok(ImportReport { ignored_columns: table.ignored_columns, ..report })
+}
+
+async fn import_rows(
+    transaction: &DatabaseTransaction,
+    kind: Kind,
+    event_id: Option<Uuid>,
+    rows: Vec<Row>,
+    images: &ImportedImages,
+    now: OffsetDateTime,
+) -> Result<ImportReport, AppError> {
+    let begin_change = || async { ContentChange::begin(transaction, require_event_id(event_id)?, now).await };
+    match kind {
+        Kind::Events => events::import_events(transaction, rows, now).await,
+        Kind::Speakers => import_content::<SpeakerSheet>(begin_change().await?, rows, images).await,
+        Kind::Sessions => import_content::<SessionSheet>(begin_change().await?, rows, images).await,
+        Kind::Exhibitors => import_content::<ExhibitorSheet>(begin_change().await?, rows, images).await,
+        Kind::Sponsors => import_content::<SponsorSheet>(begin_change().await?, rows, images).await,
+        Kind::Staff => staff::import_staff(begin_change().await?, rows).await,
+    }
 }
 
 /// Returns CSV that `import_file` accepts. For `Kind::Events`, `event_id` is an optional filter.

@@ -42,7 +42,7 @@ pub struct ColumnChange {
     pub after: String,
 }
 
-#[derive(Debug, PartialEq)]
+#[derive(Clone, Debug, PartialEq)]
 pub struct RowError {
     pub row_number: usize,
     pub column: String,

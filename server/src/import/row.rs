@@ -8,6 +8,7 @@ use super::cell::{Cell, ParseResult, clean_text};
 use super::report::{RowError, truncate_text};
 use crate::error::AppError;
 
+#[derive(Clone)]
 pub struct Row {
     pub number: usize,
     pub errors: Vec<RowError>,

@@ -18,7 +18,20 @@ pub fn read_csv_table(file: &[u8], columns: &[Column]) -> Result<Table, AppError
     }
     let text = text.replace("\r\n", "\n").replace('\r', "\n");
     let text = skip_separator_line(&text);
+    // The reader allocates for every field of a record before its length can be checked.
+    for line in text.lines().filter(|line| line.len() >= MAX_COLUMN_COUNT) {
+        check_column_count(
+            line.as_bytes().splitn(MAX_COLUMN_COUNT + 1, |byte| DELIMITERS.contains(byte)).count(),
+        )?;
+    }
     build_table(CsvRecords::new(text, detect_delimiter(text, columns)), columns)
+}
+
+fn check_column_count(column_count: usize) -> Result<(), AppError> {
+    if column_count > MAX_COLUMN_COUNT {
+        return Err(AppError::PayloadTooLarge("The file has more than 16,384 columns.".to_owned()));
+    }
+    Ok(())
 }
 
 /// Excel hides a first line such as `sep=;`, so it has no row number either.
@@ -69,9 +82,7 @@ impl<'a> CsvRecords<'a> {
             self.row_number += consumed_text.len() - record_text.len() + 1;
             let row_number = self.row_number;
 
-            if fields.len() > MAX_COLUMN_COUNT {
-                return Err(AppError::PayloadTooLarge("The file has more than 16,384 columns.".to_owned()));
-            }
+            check_column_count(fields.len())?;
             if !has_valid_quotes(record_text, self.delimiter) {
                 return Err(create_file_error(format!(
                     "A value in row {row_number} starts with a double quote but does not end with one."

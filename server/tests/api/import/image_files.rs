@@ -109,6 +109,16 @@ async fn dry_run_stores_no_image() {
 }
 
 #[tokio::test]
+async fn failed_import_stores_no_image() {
+    let fixture = Fixture::start().await;
+
+    let report = fixture.import_photo(create_directory().path(), "photos/jo.png\nAl Ng,al.png").await;
+
+    assert_eq!(list_error_cells(&report), [(3, "photo", "al.png")]);
+    assert_eq!(fixture.app.state.storage.list(None).count().await, 0);
+}
+
+#[tokio::test]
 async fn upload_without_directory_ignores_photo_column() {
     let fixture = Fixture::start().await;
 
