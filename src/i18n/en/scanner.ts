@@ -1,1 +1,26 @@
-export const scanner = {} as const;
+export const scanner = {
+  torchOn: 'Turn torch on',
+  torchOff: 'Turn torch off',
+  permissionTitle: 'Scan with your camera',
+  allowCamera: 'Allow camera',
+  deniedTitle: 'Camera access is off',
+  openSettings: 'Open settings',
+  failedTitle: 'The camera didn’t start',
+  failedMessage: 'Close any other app that’s using it and try again, or type the code.',
+  enterCode: 'Enter code instead',
+  codeLabel: '8-character code',
+  invalidCharacter: 'Codes never contain “{{character}}”. Check that character.',
+  submitCode: 'Use this code',
+  badge: {
+    cameraReason: 'Cuspid needs the camera to read the QR code on a badge. It takes no photos.',
+    mismatch: 'That QR code isn’t a Cuspid badge.',
+    codeTitle: 'Enter the badge code',
+    codeHint: 'It’s printed under the QR code on their badge.',
+  },
+  venue: {
+    cameraReason: 'Cuspid needs the camera to read the venue’s check-in code. It takes no photos.',
+    mismatch: 'That QR code isn’t the venue’s check-in code.',
+    codeTitle: 'Enter the venue code',
+    codeHint: 'It’s printed under the QR code on the check-in sign.',
+  },
+} as const;

@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, runAndSettle, typeText } from './interactions';
+import { resetCameraPermission } from './setup/cameraMock';
+
+export { cameraPermission } from './setup/cameraMock';
+
+beforeEach(resetCameraPermission);
+
+/** Returns the running camera, also when its screen is covered by another. */
+export function queryCamera() {
+  return screen.queryByTestId('camera', { includeHiddenElements: true });
+}
+
+/** Reports one camera frame per payload, with no render between them. */
+export function scanQrCode(...payloads: string[]) {
+  const { onBarcodeScanned } = screen.getByTestId('camera', { includeHiddenElements: true }).props;
+  return runAndSettle(() => payloads.forEach((data) => onBarcodeScanned({ type: 'qr', data })));
+}
+
+export async function enterShortCode(text: string) {
+  await pressButton('Enter code instead');
+  await typeText('8-character code', text);
+  await pressButton('Use this code');
+}
