@@ -65,8 +65,8 @@ export function startServer(options: ServerOptions): Promise<RunningServer> {
       SMTP_URL: options.smtpUrl,
       MAIL_FROM: 'Cuspid <hello@example.com>',
       CORS_ORIGINS: options.corsOrigins.join(','),
-      // The `serve` module logs the "listening" event, which holds the port.
-      RUST_LOG: `${process.env.RUST_LOG ?? 'warn'},cuspid_server::serve=info`,
+      // The second directive enables the "listening" event, whose `address` field holds the port.
+      RUST_LOG: `${process.env.RUST_LOG ?? 'warn'},cuspid_server::serve[{address}]=info`,
     },
   });
 
