@@ -15,8 +15,11 @@ export const expoFiles: FileService = {
     // An interrupted write leaves the previous version intact.
     const temporaryFile = new File(getDirectory(), `${fileName}.tmp`);
     temporaryFile.create({ intermediates: true, overwrite: true });
-    await temporaryFile.write(content);
+    temporaryFile.write(content);
     await temporaryFile.move(new File(getDirectory(), fileName), { overwrite: true });
+  },
+  async appendToFile(fileName, content) {
+    new File(getDirectory(), fileName).write(content, { append: true });
   },
   async deleteFile(fileName) {
     const file = new File(getDirectory(), fileName);

@@ -1,0 +1,62 @@
+import type { Roster, RosterUpdate } from '@/helpers/kiosk/roster';
+import type { DeviceServices } from '@/services/deviceServices';
+
+/**
+ * An append-only log with one JSON `RosterUpdate` per line, so that a write costs the same for any size
+ * of roster. The roster can be downloaded again, so a failure is reported and never thrown.
+ */
+export class RosterFile {
+  private readonly fileName: string;
+  /** False while the file is absent, or lacks an update because a write failed or was interrupted. */
+  private isComplete = false;
+
+  constructor(
+    private readonly services: DeviceServices,
+    userId: string,
+    eventId: string,
+  ) {
+    this.fileName = `roster-v1-${userId}-${eventId}.jsonl`;
+  }
+
+  /** Returns the updates before the first unreadable line. */
+  async readUpdates(): Promise<RosterUpdate[]> {
+    const updates: RosterUpdate[] = [];
+    try {
+      const content = await this.services.files.readFile(this.fileName);
+      for (const line of content?.split('\n') ?? []) updates.push(JSON.parse(line));
+      this.isComplete = content !== null;
+    } catch {
+      // The parser's own message can quote attendees' names.
+      this.services.crashReporter.reportError(
+        new Error(`Cannot read line ${updates.length + 1} of ${this.fileName}`),
+      );
+    }
+    return updates;
+  }
+
+  /** `roster` is the result of `update`. It is written whole when the file is incomplete. */
+  async saveUpdate(update: RosterUpdate, roster: Roster): Promise<void> {
+    const { files, crashReporter } = this.services;
+    try {
+      if (this.isComplete) await files.appendToFile(this.fileName, `\n${JSON.stringify(update)}`);
+      else await files.writeFile(this.fileName, serialiseRoster(roster));
+      this.isComplete = true;
+    } catch (error) {
+      this.isComplete = false;
+      crashReporter.reportError(error);
+    }
+  }
+
+  async deleteFile(): Promise<void> {
+    this.isComplete = false;
+    await this.services.files.deleteFile(this.fileName).catch(this.services.crashReporter.reportError);
+  }
+}
+
+function serialiseRoster({ entriesById, fetchedAt, admissions }: Roster): string {
+  const updates: RosterUpdate[] = [
+    { entries: [...entriesById.values()], fetchedAt },
+    ...admissions.map((admission) => ({ admission })),
+  ];
+  return updates.map((update) => JSON.stringify(update)).join('\n');
+}
