@@ -40,7 +40,12 @@ pub fn read_xlsx_table(file: &[u8], columns: &[Column]) -> Result<Table, AppErro
         merged_values: Vec::new(),
         text_bytes: 0,
     };
-    build_table(iter::from_fn(|| records.read_record().transpose()), columns)
+    build_table(iter::from_fn(|| records.read_record().transpose()), columns).map_err(|error| match error {
+        AppError::Unprocessable { message, .. } => {
+            create_file_error(format!("{message} Only the first visible sheet, {sheet_name:?}, is read."))
+        }
+        other => other,
+    })
 }
 
 fn check_unzipped_size(file: &[u8]) -> Result<(), AppError> {

@@ -34,6 +34,15 @@ fn reads_first_visible_sheet() {
 }
 
 #[test]
+fn names_sheet_whose_header_is_missing() {
+    let mut workbook = Workbook::new();
+    workbook.add_worksheet().set_name("Notes").unwrap().write(0, 0, "Read this first").unwrap();
+    workbook.add_worksheet().write_column(0, 0, ["name", "Acacia"]).unwrap();
+
+    assert_rejected(workbook.save_to_buffer().unwrap(), "first visible sheet, \"Notes\"");
+}
+
+#[test]
 fn numbers_rows_from_top_of_sheet() {
     let mut workbook = Workbook::new();
     workbook.add_worksheet().write_column(4, 2, ["name", "Acacia"]).unwrap();
