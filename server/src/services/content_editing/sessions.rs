@@ -9,7 +9,7 @@ use super::validation::{create_field_error, require_condition, require_no_errors
 use crate::entities::enums::{CpdCategory, SessionStatus, Stream};
 use crate::entities::{attendance, event, session, speaker};
 use crate::error::AppError;
-use crate::services::content_change::{ContentChange, SessionUpdate};
+use crate::services::content_change::ContentChange;
 use crate::services::event_time::to_event_time;
 use crate::values::date_time::format_long_date;
 
@@ -123,8 +123,8 @@ impl ContentInput for SessionInput {
         rows::require_references::<speaker::Entity>(change.transaction, change.event.id, ids, "speakerIds")
             .await?;
         for RowWrite { before, after } in writes {
-            if let Some(before) = before.clone() {
-                change.record_session_update(SessionUpdate { before, after: Some(after.clone()) });
+            if let Some(before) = before {
+                change.record_session_edit(before, after);
             }
         }
         Ok(())
