@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useContent } from '@/hooks/content/useContent';
 import { t } from '@/i18n';
 
-import { Avatar } from '../ui/Avatar';
-import { ListRow } from '../ui/ListRow';
+import { SpeakerRow } from '../speakers/SpeakerRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
 
@@ -15,13 +14,8 @@ export function SessionSpeakers({ speakerIds }: { speakerIds: string[] }): React
   return (
     <Section title={t('program.speakers')}>
       <RowGroup>
-        {speakers.map(({ id, name, title, photoUrl }) => (
-          <ListRow
-            key={id}
-            title={name}
-            subtitle={title}
-            leading={<Avatar name={name} imageUrl={photoUrl} />}
-          />
+        {speakers.map((speaker) => (
+          <SpeakerRow key={speaker.id} speaker={speaker} />
         ))}
       </RowGroup>
     </Section>

@@ -4,6 +4,7 @@ import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { t } from '@/i18n';
 
 import { SignOutRow } from './SignOutRow';
+import { DeleteAccountRow } from '../account/DeleteAccountRow';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -16,6 +17,7 @@ export function AccountSettings(): ReactNode {
       <RowGroup>
         <ListRow title={t('settings.signedIn')} subtitle={user?.email} leading={<IconTile icon="person" />} />
         <SignOutRow />
+        <DeleteAccountRow />
       </RowGroup>
     </Section>
   );

@@ -28,6 +28,13 @@ const TABS: Tab[] = [
   },
   { name: 'badge', title: t('badge.title'), icon: 'badge', focusedIcon: 'badge', headerShown: false },
   { name: 'schedule', title: t('schedule.tab'), icon: 'star', focusedIcon: 'starFilled', headerShown: true },
+  {
+    name: 'exhibitors',
+    title: t('exhibitors.title'),
+    icon: 'exhibitor',
+    focusedIcon: 'exhibitorFilled',
+    headerShown: true,
+  },
 ];
 
 export function EventTabs(): ReactNode {

@@ -1,1 +1,16 @@
-export const speakers = {} as const;
+export const speakers = {
+  title: 'Speakers',
+  count_one: '1 speaker',
+  count_other: '{{count}} speakers',
+  search: 'Search names or expertise',
+  emptyTitle: 'Speakers are on their way',
+  emptyMessage: 'They will appear here as soon as they are announced.',
+  noResultsTitle: 'No speakers found',
+  noResultsMessage: 'Try another name or topic.',
+  showAll: 'Show all speakers',
+  about: 'About',
+  sessions: 'Sessions',
+  noSessions: 'No sessions announced yet.',
+  missingTitle: 'Speaker not found',
+  missingMessage: 'They are no longer speaking at this event.',
+} as const;

@@ -1,0 +1,5 @@
+import type { ApiClient } from './client';
+
+export async function deleteAccount(api: ApiClient): Promise<void> {
+  await api.delete('/account');
+}

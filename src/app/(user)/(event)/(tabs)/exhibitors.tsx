@@ -1,0 +1,1 @@
+export { ExhibitorsScreen as default } from '@/components/exhibitors/ExhibitorsScreen';

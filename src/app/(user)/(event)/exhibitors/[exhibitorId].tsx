@@ -1,0 +1,1 @@
+export { ExhibitorDetailScreen as default } from '@/components/exhibitors/ExhibitorDetailScreen';

@@ -1,0 +1,1 @@
+export { SpeakerDetailScreen as default } from '@/components/speakers/SpeakerDetailScreen';

@@ -1,0 +1,1 @@
+export { SpeakersScreen as default } from '@/components/speakers/SpeakersScreen';

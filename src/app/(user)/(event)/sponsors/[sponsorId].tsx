@@ -1,0 +1,1 @@
+export { SponsorDetailScreen as default } from '@/components/sponsors/SponsorDetailScreen';
