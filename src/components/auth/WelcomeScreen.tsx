@@ -56,6 +56,7 @@ export function WelcomeScreen(): ReactNode {
 
 function EmailForm(): ReactNode {
   const authState = useAuthState();
+  const signOutReason = authState.status === 'signedOut' ? authState.reason : undefined;
   const { control, isSubmitting, errorMessage, submitForm, enterExistingCode } = useEmailForm();
   return (
     <View className="gap-3 p-5 pt-6">
@@ -67,8 +68,9 @@ function EmailForm(): ReactNode {
           {t('auth.signInHint')}
         </AppText>
       </View>
-      {authState.status === 'signedOut' && authState.reason === 'unauthorized' && (
-        <Banner icon="info" tone="info" message={t('auth.signedOut')} />
+      {signOutReason === 'unauthorized' && <Banner icon="info" tone="info" message={t('auth.signedOut')} />}
+      {signOutReason === 'accountDeleted' && (
+        <Banner icon="checkCircle" tone="success" message={t('account.deleted')} />
       )}
       <TextField
         control={control}
