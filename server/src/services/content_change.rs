@@ -14,12 +14,6 @@ use crate::entities::{event, session, tombstone};
 use crate::error::AppError;
 use crate::gateways::{change_notifications, job_queue};
 
-/// A stored session before and after a change. `after` is `None` for a deletion.
-pub struct SessionUpdate {
-    pub before: session::Model,
-    pub after: Option<session::Model>,
-}
-
 #[must_use = "call `finish` before the transaction commits"]
 pub struct ContentChange<'a> {
     pub transaction: &'a DatabaseTransaction,
@@ -54,10 +48,6 @@ impl<'a> ContentChange<'a> {
     /// `finish` notifies the users who starred the session, if its time, room or status changed.
     pub fn record_session_edit(&mut self, before: &session::Model, after: &session::Model) {
         self.session_changes.extend(detect_session_change(before, Some(after), self.now));
-    }
-
-    pub fn record_session_update(&mut self, update: SessionUpdate) {
-        self.session_changes.extend(detect_session_change(&update.before, update.after.as_ref(), self.now));
     }
 
     /// Call before deleting `session`, because its stars are deleted with it. Leaves its tombstone.
