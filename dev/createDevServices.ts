@@ -5,10 +5,12 @@ import type { DeviceServices } from '@/services/deviceServices';
 import { createExpoServices } from '@/services/expo/createExpoServices';
 
 import { createBrowserServices } from './standIns/browserServices';
+import { FakePushGateway } from './standIns/FakePushGateway';
 
 /** The phone's own services, with stand-ins for those that a browser lacks. */
 export function createDevServices(): DeviceServices {
-  const services = createExpoServices();
+  const expoServices = createExpoServices();
+  const services = { ...expoServices, push: new FakePushGateway(`dev-${expoServices.createId()}`) };
   if (Platform.OS !== 'web') {
     return { ...services, apiUrl: getApiUrl(Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost') };
   }

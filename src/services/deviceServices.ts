@@ -1,13 +1,16 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 import type { AxiosAdapter } from 'axios';
 
+import type { Schemas } from '@/types/api';
 import type { Unsubscribe } from '@/types/device';
 
 import type { CrashReporter } from './crashReporter';
 import type { FileService } from './fileService';
 import type { LocationService } from './locationService';
 import type { NotificationService } from './notificationService';
+import type { PushGateway } from './pushGateway';
 import type { SharingService } from './sharingService';
+import type { WebSocketFactory } from './webSocket';
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
@@ -31,15 +34,20 @@ export interface DeviceServices {
   apiUrl: string;
   /** Defaults to axios's own adapter. */
   httpAdapter?: AxiosAdapter;
+  openWebSocket: WebSocketFactory;
   storage: KeyValueStorage;
   secureStorage: SecureStorage;
   files: FileService;
   sharing: SharingService;
   notifications: NotificationService;
+  push: PushGateway;
+  pushPlatform: Schemas['PushPlatform'];
   location: LocationService;
   display: DisplayService;
   crashReporter: CrashReporter;
   createId(): string;
+  /** Stores the image in the disk cache. Resolves with false when the download fails. */
+  cacheImage(url: string): Promise<boolean>;
   playHaptic(feedback: HapticFeedback): void;
   openSystemSettings(): Promise<void>;
   openUrl(url: string): Promise<unknown>;

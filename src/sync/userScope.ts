@@ -1,25 +1,39 @@
 import { createApiClient } from '@/api/client';
 import { isRequestError } from '@/api/errors';
-import { RetryLoop } from '@/helpers/async/RetryLoop';
+import { restoreSyncTimes } from '@/queries/content/contentRevisions';
 import { findTodaysEventId } from '@/queries/events/findTodaysEventId';
 import type { MutationContext } from '@/queries/mutationDefinition';
 import type { DeviceServices } from '@/services/deviceServices';
+import { type DoorStore, loadDoorStore } from '@/stores/kiosk/doorStore';
+import { RosterRegistry } from '@/stores/kiosk/RosterRegistry';
+import { loadScheduleChangeStore } from '@/stores/scheduleChangeStore';
 import { loadSelectedEventStore, type SelectedEventStore } from '@/stores/selectedEventStore';
 
 import type { Credentials } from './auth/credentials';
 import { PersistentCache } from './cache/PersistentCache';
+import { LiveConnection } from './live/LiveConnection';
 import { MUTATION_DEFINITIONS } from './mutationDefinitions';
+import { PushRegistration } from './push/PushRegistration';
 import { MutationQueue } from './queue/MutationQueue';
 import { createQueueStorage } from './queue/queueStorage';
-import { refreshData } from './refreshData';
 import { createReminderReconciler, type ReminderReconciler } from './reminderReconciler';
 import { loadServerClock, type ServerClock } from './serverClock';
+import { ScheduleChangeTracker } from './updates/ScheduleChangeTracker';
+import { SyncScheduler } from './updates/SyncScheduler';
+import { handleLiveMessage } from './updates/syncTriggers';
 
 /** Everything that belongs to the signed-in user. Nothing in it is shared with the next user. */
 export interface UserScope extends Credentials, MutationContext {
   queue: MutationQueue;
-  refreshLoop: RetryLoop;
+  syncScheduler: SyncScheduler;
+  /** Refetches the user's data and syncs content. */
+  refreshLoop: { requestRun(): void };
+  changeTracker: ScheduleChangeTracker;
+  liveConnection: LiveConnection;
+  pushRegistration: PushRegistration;
   selectedEventStore: SelectedEventStore;
+  rosters: RosterRegistry;
+  doorStore: DoorStore;
   getServerTime: ServerClock['getServerTime'];
   reconcileReminders: ReminderReconciler;
   /** Stops all requests and writes to storage. */
@@ -37,9 +51,11 @@ export async function openUserScope(
   }
 
   const cache = new PersistentCache(services, userId);
-  const [serverClock, selectedEventStore] = await Promise.all([
+  const [serverClock, selectedEventStore, scheduleChangeStore, doorStore] = await Promise.all([
     loadServerClock(services),
     loadSelectedEventStore(services, userId),
+    loadScheduleChangeStore(services, userId),
+    loadDoorStore(services, userId),
     cache.restoreQueries(),
   ]);
   const api = createApiClient({
@@ -49,7 +65,8 @@ export async function openUserScope(
     onUnauthorized,
     onServerTime: serverClock.recordServerTime,
   });
-  const context = { api, queryClient: cache.queryClient, updateQuery: cache.updateQuery };
+  const rosters = new RosterRegistry(services, api, userId);
+  const context = { api, rosters, queryClient: cache.queryClient, updateQuery: cache.updateQuery };
   const queue = await MutationQueue.loadQueue({
     definitions: MUTATION_DEFINITIONS,
     context,
@@ -57,22 +74,45 @@ export async function openUserScope(
     createId: services.createId,
     onError: reportUnexpectedError,
   });
-  const refreshLoop = new RetryLoop(() => refreshData(context), reportUnexpectedError);
+  restoreSyncTimes(context);
   selectedEventStore.setState(({ eventId }) => ({ eventId: findTodaysEventId(context) ?? eventId }));
+
+  const changeTracker = new ScheduleChangeTracker(context, queue.store, scheduleChangeStore);
+  const syncScheduler = new SyncScheduler(
+    { ...context, changeTracker },
+    selectedEventStore,
+    reportUnexpectedError,
+  );
+  const pushRegistration = new PushRegistration(services, context, reportUnexpectedError);
+  const liveConnection = new LiveConnection({
+    apiUrl: services.apiUrl,
+    token,
+    openWebSocket: services.openWebSocket,
+    onMessage: (message) => handleLiveMessage(syncScheduler, message),
+    onUnauthorized,
+  });
 
   return {
     ...context,
     token,
     userId,
     queue,
-    refreshLoop,
+    syncScheduler,
+    refreshLoop: { requestRun: () => syncScheduler.scheduleFullSync(0) },
+    changeTracker,
+    liveConnection,
+    pushRegistration,
     selectedEventStore,
+    doorStore,
     getServerTime: serverClock.getServerTime,
     reconcileReminders: createReminderReconciler(services.notifications),
-    closeScope() {
+    async closeScope() {
       queue.stopQueue();
-      refreshLoop.stopLoop();
-      return cache.stopPersisting();
+      liveConnection.disconnect();
+      syncScheduler.stopScheduler();
+      changeTracker.stopTracking();
+      pushRegistration.stopUpdates();
+      await Promise.all([rosters.closeRegistry(), cache.stopPersisting()]);
     },
   };
 }

@@ -7,24 +7,31 @@ import { FakeLocation } from './FakeLocation';
 import { FakeSharing } from './FakeSharing';
 import { FakeStorage } from './FakeStorage';
 import { Emitter } from '../../dev/standIns/Emitter';
+import { FakePushGateway } from '../../dev/standIns/FakePushGateway';
 import { InMemoryNotifications } from '../../dev/standIns/InMemoryNotifications';
 import { createKeyValueFiles } from '../../dev/standIns/keyValueFiles';
 import { FakeApi } from '../fakeApi/FakeApi';
+import { FakeLiveServer } from '../fakeApi/FakeLiveServer';
 
 /** A phone and the server that it reaches. Its state outlives each launch of the app. */
 export class FakeDevice implements DeviceServices {
   readonly api = new FakeApi();
   readonly apiUrl = 'https://api.example.com';
   readonly httpAdapter = this.api.adapter;
+  readonly liveServer = new FakeLiveServer(this.api);
+  readonly openWebSocket = this.liveServer.openWebSocket;
   readonly storage = new FakeStorage();
   readonly secureStorage = new FakeStorage();
   readonly files = createKeyValueFiles(this.storage);
   readonly sharing = new FakeSharing();
   readonly notifications = new InMemoryNotifications();
+  readonly push = new FakePushGateway('device-token');
+  readonly pushPlatform = 'ios';
   readonly location = new FakeLocation();
   readonly display = new FakeDisplay();
   readonly crashReporter = { setUserId: jest.fn(), reportError: jest.fn() };
   readonly createId = randomUUID;
+  readonly cacheImage = jest.fn(async (_url: string) => true);
   readonly playHaptic = jest.fn();
   readonly openSystemSettings = jest.fn(async () => {});
   readonly openUrl = jest.fn(async (_url: string) => {});

@@ -4,11 +4,13 @@ import { useStore } from 'zustand';
 
 import { MS_PER_SECOND } from '@/constants/time';
 import { useRejectionNotice } from '@/hooks/sync/useQueue';
+import { useScheduleNotice } from '@/hooks/updates/useScheduleNotice';
 import { t } from '@/i18n';
 import { useAppScope } from '@/providers/contexts';
 
 import { BottomInset } from '../ui/BottomInset';
 import { NoticeBar } from '../ui/NoticeBar';
+import { ScheduleNoticeCard } from '../updates/ScheduleNoticeCard';
 
 const TOAST_DURATION_MS = 4 * MS_PER_SECOND;
 const ACTION_TOAST_DURATION_MS = 8 * MS_PER_SECOND;
@@ -17,11 +19,17 @@ const ACTION_TOAST_DURATION_MS = 8 * MS_PER_SECOND;
 export function NoticeLayer(): ReactNode {
   return (
     <View pointerEvents="box-none" className="absolute inset-x-4 bottom-20 gap-2">
+      <ScheduleChangeNotice />
       <RejectionNotice />
       <ToastNotice />
       <BottomInset />
     </View>
   );
+}
+
+function ScheduleChangeNotice(): ReactNode {
+  const notice = useScheduleNotice();
+  return notice && <ScheduleNoticeCard key={notice.change.item.id} notice={notice} />;
 }
 
 function RejectionNotice(): ReactNode {

@@ -8,7 +8,7 @@ import { createEventsQuery } from '@/queries/events/eventsQuery';
 import { createRegistrationsQuery } from '@/queries/registrations/registrationsQuery';
 import { createScheduleQuery } from '@/queries/schedule/scheduleQuery';
 import { createSettingsQuery } from '@/queries/settings/settingsQuery';
-import { onResume } from '@/stores/deviceStore';
+import { startBackgroundSync } from '@/sync/updates/startBackgroundSync';
 
 import { useSelectedEvent } from '../events/useEvents';
 
@@ -20,10 +20,11 @@ const USER_QUERY_FACTORIES = [
   createSettingsQuery,
 ];
 
-/** Sends queued writes and refreshes data at launch, on foreground and on reconnect. */
+/** Sends queued writes and syncs at launch, on foreground, on reconnect and on live and push messages. */
 export function useBackgroundSync(): void {
-  const { deviceStore } = useAppScope();
-  const { api, queue, refreshLoop } = useUserScope();
+  const appScope = useAppScope();
+  const userScope = useUserScope();
+  const { api } = userScope;
   const event = useSelectedEvent();
 
   // Observing these queries loads them before their screens are opened, so those work offline.
@@ -33,12 +34,5 @@ export function useBackgroundSync(): void {
   ];
   useQueries({ queries: queries.map((query) => ({ ...query, notifyOnChangeProps: [] })) });
 
-  useEffect(() => {
-    function startSync(): void {
-      queue.flushQueue();
-      refreshLoop.requestImmediateRun();
-    }
-    startSync();
-    return onResume(deviceStore, startSync);
-  }, [deviceStore, queue, refreshLoop]);
+  useEffect(() => startBackgroundSync(appScope, userScope), [appScope, userScope]);
 }

@@ -4,14 +4,17 @@ import Constants from 'expo-constants';
 import { getRandomBytes } from 'expo-crypto';
 import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
+import { cacheExpoImage } from './cacheExpoImage';
 import { createExpoDisplay } from './expoDisplay';
 import { expoFiles } from './expoFiles';
 import { expoLocation } from './expoLocation';
 import { createExpoNotifications } from './expoNotifications';
+import { createExpoPushGateway } from './expoPushGateway';
 import { expoSharing } from './expoSharing';
+import { openWebSocket } from './openWebSocket';
 import { playExpoHaptic } from './playExpoHaptic';
 import { createSentryCrashReporter } from './sentryCrashReporter';
 import type { DeviceServices } from '../deviceServices';
@@ -24,6 +27,7 @@ export function createExpoServices(): DeviceServices {
   return {
     apiUrl,
     crashReporter: createSentryCrashReporter(sentryDsn),
+    openWebSocket,
     storage: AsyncStorage,
     secureStorage: {
       getItem: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
@@ -33,10 +37,13 @@ export function createExpoServices(): DeviceServices {
     files: expoFiles,
     sharing: expoSharing,
     notifications: createExpoNotifications(),
+    push: createExpoPushGateway(),
+    pushPlatform: Platform.OS === 'ios' ? 'ios' : 'android',
     location: expoLocation,
     display: createExpoDisplay(),
     // Hermes has no `crypto.getRandomValues`.
     createId: () => createUuid({ random: getRandomBytes(16) }),
+    cacheImage: cacheExpoImage,
     playHaptic: playExpoHaptic,
     openSystemSettings: Linking.openSettings,
     openUrl: Linking.openURL,

@@ -6,6 +6,7 @@ import { t } from '@/i18n';
 import type { Unsubscribe } from '@/types/device';
 import type { NotificationTarget, Reminder } from '@/types/reminder';
 
+import { getNotificationData } from './getNotificationData';
 import { toPermissionStatus } from './toPermissionStatus';
 import type { NotificationService } from '../notificationService';
 
@@ -76,7 +77,9 @@ function parseReminder({ identifier, content }: Notifications.NotificationReques
 
 function onNotificationTap(listener: (target: NotificationTarget) => void): Unsubscribe {
   function handleResponse(response: Notifications.NotificationResponse | null): void {
-    const { data: target } = targetSchema.safeParse(response?.notification.request.content.data);
+    const { data: target } = targetSchema.safeParse(
+      response && getNotificationData(response.notification.request),
+    );
     if (!target) return;
     Notifications.clearLastNotificationResponse();
     listener(target);

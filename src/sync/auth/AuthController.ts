@@ -4,6 +4,7 @@ import type { SignInResult } from '@/api/auth';
 import { createSerialExecutor } from '@/helpers/async/createSerialExecutor';
 import { createCurrentUserQuery } from '@/queries/account/currentUserQuery';
 import type { DeviceServices } from '@/services/deviceServices';
+import { getUserPrefix, removeKeys } from '@/stores/storageKeys';
 
 import { clearUserData } from './clearUserData';
 import { type Credentials, loadCredentials, removeCredentials, saveCredentials } from './credentials';
@@ -55,20 +56,12 @@ export class AuthController {
     });
   }
 
-  /** Has no effect when `scope` is already signed out, as it is for a late 401. */
+  /** When `scope` is already signed out, as it is for a late 401, only `accountDeleted` has an effect. */
   signOut(scope: UserScope, reason: SignOutReason): Promise<void> {
     return this.runSerially(async () => {
       const state = this.store.getState();
-      if (state.status !== 'signedIn' || state.scope !== scope) return;
-
-      this.setState({ status: 'signedOut', reason });
-      await scope.closeScope();
-      await clearUserData(this.services, scope, { keepsQueue: reason !== 'accountDeleted' });
-      await removeCredentials(this.services.secureStorage);
-      if (reason === 'requested') {
-        await this.tokenRevoker.addToken(scope.token);
-        this.revokeSignedOutTokens();
-      }
+      if (state.status === 'signedIn' && state.scope === scope) await this.endScope(scope, reason);
+      if (reason === 'accountDeleted') await this.removeDeletedUser(scope.userId);
     }).catch(this.services.crashReporter.reportError);
   }
 
@@ -83,6 +76,26 @@ export class AuthController {
       () => void this.signOut(scope, 'unauthorized'),
     );
     return scope;
+  }
+
+  private async endScope(scope: UserScope, reason: SignOutReason): Promise<void> {
+    this.setState({ status: 'signedOut', reason });
+    await scope.closeScope();
+    // Not awaited: it needs the network, and sign-out works offline.
+    this.services.push.unregister().catch(this.services.crashReporter.reportError);
+    await clearUserData(this.services, scope);
+    await removeCredentials(this.services.secureStorage);
+    if (reason === 'requested') {
+      await this.tokenRevoker.addToken(scope.token);
+      this.revokeSignedOutTokens();
+    }
+  }
+
+  /** Deletion revokes the token, so a 401 or close code 4401 can sign the user out before its response arrives. */
+  private async removeDeletedUser(userId: string): Promise<void> {
+    if (this.store.getState().status === 'signedOut')
+      this.setState({ status: 'signedOut', reason: 'accountDeleted' });
+    await removeKeys(this.services.storage, getUserPrefix(userId));
   }
 
   private setState(state: AuthState): void {
