@@ -1,0 +1,1 @@
+export { ConnectionDetailScreen as default } from '@/components/connections/ConnectionDetailScreen';

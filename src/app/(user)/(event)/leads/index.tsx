@@ -1,0 +1,1 @@
+export { LeadsScreen as default } from '@/components/leads/LeadsScreen';

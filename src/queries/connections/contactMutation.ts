@@ -1,0 +1,134 @@
+import { validate as isUuid } from 'uuid';
+
+import { deleteConnection, patchConnection, postConnection } from '@/api/connections';
+import { patchLead } from '@/api/leads';
+import { upsertById } from '@/helpers/collections/upsertById';
+import type {
+  ConnectionDeletion,
+  ConnectionEdit,
+  ContactChange,
+  LeadEdit,
+  ScanChange,
+} from '@/helpers/contacts/contactChange';
+import { addScannedLead, copySharedNote } from '@/helpers/leads/leadUpdates';
+import type { Connection, Lead } from '@/types/contacts';
+
+import { createConnectionsQuery } from './connectionsQuery';
+import { createLeadsQuery } from '../leads/leadsQuery';
+import type { MutationContext, MutationDefinition } from '../mutationDefinition';
+
+/** Every write to connections and leads. They share a resource because a note belongs to both. */
+export const contactMutation: MutationDefinition<ContactChange> = {
+  type: 'changeContact',
+  resource: 'contacts',
+  // A rejected scan stays in the list with its note, because the person may be long gone.
+  isResendable: ({ kind }) => kind === 'scan',
+  sendMutation(context, change) {
+    switch (change.kind) {
+      case 'scan':
+        return sendScan(context, change);
+      case 'editConnection':
+        return sendConnectionEdit(context, change);
+      case 'deleteConnection':
+        return sendConnectionDeletion(context, change);
+      case 'editLead':
+        return sendLeadEdit(context, change);
+    }
+  },
+};
+
+async function sendScan(context: MutationContext, scan: ScanChange): Promise<void> {
+  const { eventId, exhibitorId, badge, occurredAt, note, isNotePrivate, leadRating } = scan;
+  const connection = await postConnection(context.api, {
+    eventId,
+    badgeIdentifier: badge.value,
+    occurredAt,
+    note,
+    isNotePrivate,
+    leadRating,
+  });
+  await storeConnection(context, connection, [scan.contactId]);
+  await updateLeads(context, exhibitorId, (leads) => {
+    const scannedLeads = addScannedLead(leads, connection, scan);
+    return note ? copySharedNote(scannedLeads, connection, new Date()) : scannedLeads;
+  });
+
+  // On a scan, the server reads an empty note or rating as "keep". Removing one takes an edit.
+  if (note === '' && connection.note !== '') {
+    await sendConnectionEdit(context, {
+      eventId,
+      exhibitorId,
+      contactId: connection.id,
+      note,
+      isNotePrivate,
+    });
+  }
+  if (leadRating === null && connection.leadId) {
+    await sendLeadEdit(context, { eventId, exhibitorId, contactId: connection.leadId, leadRating });
+  }
+}
+
+async function sendConnectionEdit(
+  context: MutationContext,
+  { exhibitorId, contactId, note, isNotePrivate }: Omit<ConnectionEdit, 'kind'>,
+): Promise<void> {
+  const connection = await patchConnection(context.api, contactId, { note, isNotePrivate });
+  await storeConnection(context, connection, []);
+  await updateLeads(context, exhibitorId, (leads) => copySharedNote(leads, connection, new Date()));
+}
+
+async function sendConnectionDeletion(
+  context: MutationContext,
+  { eventId, contactId }: ConnectionDeletion,
+): Promise<void> {
+  const query = createConnectionsQuery(context, eventId);
+  // A connection deleted while pending has a badge hash as `contactId`. Its scan has been sent by now.
+  const connectionId = isUuid(contactId)
+    ? contactId
+    : context.queryClient
+        .getQueryData(query.queryKey)
+        ?.find(({ badgeHashes }) => badgeHashes.includes(contactId))?.id;
+  if (!connectionId) return;
+
+  await deleteConnection(context.api, connectionId);
+  await context.updateQuery(query, (connections) => connections?.filter(({ id }) => id !== connectionId));
+}
+
+async function sendLeadEdit(
+  context: MutationContext,
+  { eventId, exhibitorId, contactId, note, leadRating }: Omit<LeadEdit, 'kind'>,
+): Promise<void> {
+  const lead = await patchLead(context.api, contactId, { note, leadRating });
+  await updateLeads(context, exhibitorId, (leads) => upsertById(leads, lead));
+  if (note === undefined) return;
+
+  await context.updateQuery(createConnectionsQuery(context, eventId), (connections) =>
+    connections?.map((connection) =>
+      connection.leadId === lead.id && connection.isNoteShared ? { ...connection, note } : connection,
+    ),
+  );
+}
+
+function storeConnection(
+  context: MutationContext,
+  connection: Connection,
+  newHashes: string[],
+): Promise<void> {
+  return context.updateQuery(createConnectionsQuery(context, connection.eventId), (connections = []) => {
+    const storedHashes = connections.find(({ id }) => id === connection.id)?.badgeHashes ?? [];
+    return upsertById(connections, {
+      ...connection,
+      badgeHashes: [...new Set([...storedHashes, ...newHashes])],
+    });
+  });
+}
+
+/** Never creates the list, so a response that arrives after the role is revoked stores no lead. */
+async function updateLeads(
+  context: MutationContext,
+  exhibitorId: string | null,
+  update: (leads: Lead[]) => Lead[],
+): Promise<void> {
+  if (exhibitorId)
+    await context.updateQuery(createLeadsQuery(context, exhibitorId), (leads) => leads && update(leads));
+}
