@@ -71,30 +71,43 @@ fn create_api_router() -> OpenApiRouter<AppState> {
         .routes(routes!(api::auth::delete_auth_session))
         .routes(routes!(api::users::get_current_user))
         .routes(routes!(api::settings::get_settings, api::settings::put_settings))
+        .routes(routes!(api::account::delete_account))
         // Content
         .routes(routes!(api::events::list_events))
         .routes(routes!(api::content::list_sessions))
         .routes(routes!(api::content::list_speakers))
         .routes(routes!(api::content::list_exhibitors))
         .routes(routes!(api::content::list_sponsors))
+        .routes(routes!(api::images::get_image))
+        .routes(routes!(api::sync::sync_content))
+        .routes(routes!(api::live::open_live_connection))
         // Registration and planning
         .routes(routes!(api::registrations::list_registrations, api::registrations::create_registration))
         .routes(routes!(api::registrations::update_registration, api::registrations::cancel_registration))
         .routes(routes!(api::schedule::list_schedule_items))
         .routes(routes!(api::schedule::star_session, api::schedule::unstar_session))
-        .merge(api::images::create_routes())
-        .merge(api::preferred_exhibitors::create_routes())
-        .merge(api::votes::create_routes())
-        .merge(api::account::create_routes())
-        .merge(api::badges::create_routes())
-        .merge(api::check_ins::create_routes())
-        .merge(api::attendance::create_routes())
-        .merge(api::roster::create_routes())
-        .merge(api::connections::create_routes())
-        .merge(api::leads::create_routes())
-        .merge(api::meetings::create_routes())
-        .merge(api::sync::create_routes())
-        .merge(api::live::create_routes())
+        .routes(routes!(api::preferred_exhibitors::list_preferred_exhibitors))
+        .routes(routes!(
+            api::preferred_exhibitors::add_preferred_exhibitor,
+            api::preferred_exhibitors::remove_preferred_exhibitor
+        ))
+        .routes(routes!(api::votes::list_votes, api::votes::put_vote))
+        // Check-in and CPD
+        .routes(routes!(api::check_ins::create_check_in))
+        .routes(routes!(api::attendance::list_attendance, api::attendance::create_attendance))
+        .routes(routes!(api::roster::list_roster_entries))
+        // Networking
+        .routes(routes!(api::badges::get_badge))
+        .routes(routes!(api::connections::list_connections, api::connections::create_connection))
+        .routes(routes!(api::connections::update_connection, api::connections::delete_connection))
+        .routes(routes!(api::leads::list_leads))
+        .routes(routes!(api::leads::update_lead))
+        .routes(routes!(api::leads::list_contact_requests))
+        .routes(routes!(api::leads::request_contact))
+        .routes(routes!(api::meetings::list_meeting_slots, api::meetings::publish_meeting_slot))
+        .routes(routes!(api::meetings::publish_meeting_slot_run))
+        .routes(routes!(api::meetings::delete_meeting_slot))
+        .routes(routes!(api::meetings::book_meeting_slot, api::meetings::cancel_meeting_booking))
 }
 
 /// Records the route template, because the URI can contain a badge token.

@@ -4,8 +4,6 @@ use serde::{Deserialize, Serialize};
 use time::OffsetDateTime;
 use time::serde::rfc3339;
 use utoipa::ToSchema;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::check_ins::{CheckedInAttendee, ScannedAttendee};
@@ -14,10 +12,6 @@ use crate::error::AppError;
 use crate::extractors::{AuthUser, ValidatedJson};
 use crate::services::attendance::{self, AttendanceRecord, DoorScan};
 use crate::state::AppState;
-
-pub fn create_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(list_attendance, create_attendance))
-}
 
 /// An entry of the CPD logbook, with the current details of its session.
 #[derive(Serialize, ToSchema)]

@@ -2,8 +2,6 @@ use axum::Json;
 use axum::extract::State;
 use serde::Serialize;
 use utoipa::ToSchema;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
 
 use crate::entities::enums::JobRole;
 use crate::error::AppError;
@@ -11,10 +9,6 @@ use crate::extractors::{AuthUser, ValidatedPath};
 use crate::services::badges::{self, Badge};
 use crate::state::AppState;
 use crate::values::text::Text;
-
-pub fn create_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(get_badge))
-}
 
 /// The details that a badge scan shares.
 #[derive(Serialize, ToSchema)]

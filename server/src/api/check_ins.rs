@@ -4,8 +4,6 @@ use serde::{Deserialize, Serialize};
 use time::OffsetDateTime;
 use time::serde::rfc3339;
 use utoipa::ToSchema;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::entities::enums::JobRole;
@@ -14,10 +12,6 @@ use crate::extractors::{AuthUser, ValidatedJson};
 use crate::services::check_ins::{self, AttendeeKey, CheckIn, CheckInMethod, PresenceProof};
 use crate::state::AppState;
 use crate::values::text::Text;
-
-pub fn create_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(create_check_in))
-}
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

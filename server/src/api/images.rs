@@ -3,8 +3,6 @@
 use axum::extract::State;
 use axum::http::header;
 use axum::response::IntoResponse;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
 
 use crate::error::AppError;
 use crate::extractors::ValidatedPath;
@@ -13,10 +11,6 @@ use crate::state::AppState;
 
 /// A key is a hash of the content, so the response for a key never changes.
 const CACHE_CONTROL: &str = "public, max-age=31536000, immutable";
-
-pub fn create_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(get_image))
-}
 
 /// Get a photo or logo
 #[utoipa::path(

@@ -5,20 +5,12 @@ use serde::Serialize;
 use time::OffsetDateTime;
 use time::serde::rfc3339;
 use utoipa::ToSchema;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::error::AppError;
 use crate::extractors::{AuthUser, ValidatedPath};
 use crate::services::preferred_exhibitors::{self, PreferredExhibitor};
 use crate::state::AppState;
-
-pub fn create_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-        .routes(routes!(list_preferred_exhibitors))
-        .routes(routes!(add_preferred_exhibitor, remove_preferred_exhibitor))
-}
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

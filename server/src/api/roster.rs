@@ -5,8 +5,6 @@ use serde::{Deserialize, Serialize};
 use time::OffsetDateTime;
 use time::serde::rfc3339;
 use utoipa::{IntoParams, ToSchema};
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::entities::enums::{JobRole, RegistrationStatus};
@@ -14,10 +12,6 @@ use crate::error::AppError;
 use crate::extractors::{KioskStaff, ValidatedQuery};
 use crate::services::roster::{self, RosterEntry};
 use crate::state::AppState;
-
-pub fn create_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(list_roster_entries))
-}
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]

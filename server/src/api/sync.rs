@@ -3,8 +3,6 @@ use axum::http::HeaderMap;
 use axum::response::Response;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::content::cached_response::create_cached_response;
@@ -17,10 +15,6 @@ use crate::extractors::{AuthUser, ValidatedQuery};
 use crate::services::published_content::cache::{CacheKey, Resource};
 use crate::services::sync::{self, ContentChanges, SyncCursor};
 use crate::state::AppState;
-
-pub fn create_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(sync_content))
-}
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]

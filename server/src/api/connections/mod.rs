@@ -4,20 +4,12 @@ use axum::Json;
 use axum::extract::State;
 use axum::response::NoContent;
 use types::{ConnectionRequest, ConnectionResponse, ConnectionUpdateRequest, ConnectionsQuery};
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::error::AppError;
 use crate::extractors::{AuthUser, ValidatedJson, ValidatedPath, ValidatedQuery};
 use crate::services::connections;
 use crate::state::AppState;
-
-pub fn create_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-        .routes(routes!(list_connections, create_connection))
-        .routes(routes!(update_connection, delete_connection))
-}
 
 /// List the caller's connections at an event, newest first
 #[utoipa::path(

@@ -4,22 +4,12 @@ use axum::Json;
 use axum::extract::State;
 use axum::response::NoContent;
 use types::{ContactRequestResponse, LeadResponse, LeadUpdateRequest};
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::error::AppError;
 use crate::extractors::{AuthUser, ExhibitorStaff, ValidatedJson, ValidatedPath};
 use crate::services::leads;
 use crate::state::AppState;
-
-pub fn create_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-        .routes(routes!(list_leads))
-        .routes(routes!(update_lead))
-        .routes(routes!(list_contact_requests))
-        .routes(routes!(request_contact))
-}
 
 /// List the leads of the exhibitor that the caller works for, newest first
 #[utoipa::path(

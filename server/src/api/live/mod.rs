@@ -8,8 +8,6 @@ use axum::extract::ws::WebSocketUpgrade;
 use axum::extract::ws::rejection::WebSocketUpgradeRejection;
 use axum::http::{HeaderMap, header};
 use axum::response::Response;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
 
 use crate::error::AppError;
 use crate::extractors::AuthUser;
@@ -19,10 +17,6 @@ use crate::state::AppState;
 const MAX_CLIENT_MESSAGE_BYTES: usize = 1024;
 /// Limits the memory that a client takes by not reading.
 const MAX_UNSENT_BYTES: usize = 4096;
-
-pub fn create_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(open_live_connection))
-}
 
 /// Open a WebSocket that reports changes
 ///

@@ -4,22 +4,12 @@ use axum::Json;
 use axum::extract::State;
 use axum::response::NoContent;
 use types::{MeetingSlotRequest, MeetingSlotResponse, MeetingSlotRunRequest};
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
 use uuid::Uuid;
 
 use crate::error::AppError;
 use crate::extractors::{AuthUser, ExhibitorStaff, ValidatedJson, ValidatedPath};
 use crate::services::meetings;
 use crate::state::AppState;
-
-pub fn create_routes() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-        .routes(routes!(list_meeting_slots, publish_meeting_slot))
-        .routes(routes!(publish_meeting_slot_run))
-        .routes(routes!(delete_meeting_slot))
-        .routes(routes!(book_meeting_slot, cancel_meeting_booking))
-}
 
 /// List an exhibitor's meeting slots by start time, booked and past ones included
 #[utoipa::path(
