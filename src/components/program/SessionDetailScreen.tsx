@@ -71,7 +71,7 @@ function SessionDetail({ session, loadState }: { session: Session; loadState: Lo
       <OfflineBanner loadState={loadState} />
       {isCancelled && <Banner icon="cancel" tone="danger" message={t('program.cancelledNotice')} />}
       <SessionFacts session={session} />
-      {!isCancelled && <ClashBanner timeRange={session} ownKey={session.id} />}
+      {!isCancelled && <ClashBanner timeRange={session} ownKeys={[session.id]} />}
       {session.description !== '' && (
         <Section title={t('program.about')}>
           <AppText selectable>{session.description}</AppText>

@@ -10,12 +10,12 @@ import { Banner } from '../ui/Banner';
 
 interface ClashBannerProps {
   timeRange: TimeRange;
-  /** The id of the session or meeting slot that occupies `timeRange`; it does not clash with itself. */
-  ownKey: string;
+  /** The ids of the session or meeting slots that occupy `timeRange`; an item does not clash with itself. */
+  ownKeys: string[];
 }
 
-export function ClashBanner({ timeRange, ownKey }: ClashBannerProps): ReactNode {
-  const otherItems = useScheduleItems().data.filter((item) => getItemKey(item) !== ownKey);
+export function ClashBanner({ timeRange, ownKeys }: ClashBannerProps): ReactNode {
+  const otherItems = useScheduleItems().data.filter((item) => !ownKeys.includes(getItemKey(item)));
   const titles = findOverlappingItems(otherItems, timeRange).map(({ title }) => title);
   if (titles.length === 0) return null;
   return (

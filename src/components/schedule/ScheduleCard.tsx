@@ -12,9 +12,8 @@ import type { ScheduleItem } from '@/types/api';
 
 import { SwipeToRemove } from './SwipeToRemove';
 import { AgendaCard } from '../program/AgendaCard';
+import type { Action } from '../ui/Button';
 import { Pill } from '../ui/Pill';
-
-const ACCESSIBILITY_ACTIONS = [{ name: 'remove', label: t('schedule.remove') }];
 
 interface ScheduleCardProps {
   item: ScheduleItem;
@@ -22,7 +21,7 @@ interface ScheduleCardProps {
   tone: Tone;
   pills: ReactNode;
   onPress: () => void;
-  onRemove: () => void;
+  removeAction: Action;
 }
 
 /** The parts that sessions and meetings share in My Schedule: clash, reminder and removal. */
@@ -32,10 +31,10 @@ export function ScheduleCard({
   tone,
   pills,
   onPress,
-  onRemove,
+  removeAction,
 }: ScheduleCardProps): ReactNode {
   return (
-    <SwipeToRemove onRemove={onRemove}>
+    <SwipeToRemove action={removeAction}>
       <AgendaCard
         timeRange={item}
         title={item.title}
@@ -50,8 +49,8 @@ export function ScheduleCard({
           </>
         }
         onPress={onPress}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={onRemove}
+        accessibilityActions={[{ name: 'remove', label: removeAction.label }]}
+        onAccessibilityAction={removeAction.onPress}
       />
     </SwipeToRemove>
   );

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { isMeeting } from '@/helpers/meetings/slots';
 import { findClashingItemIds } from '@/helpers/schedule/clashes';
 import { getItemKey } from '@/helpers/schedule/scheduleItems';
 import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 import { useScheduleItems } from '@/hooks/schedule/useScheduleItems';
 import { t } from '@/i18n';
 
+import { MeetingRow } from './MeetingRow';
 import { ReminderBanner } from './ReminderBanner';
 import { StarredSessionRow } from './StarredSessionRow';
 import { DayHeading } from '../program/DayHeading';
@@ -36,6 +38,7 @@ export function ScheduleScreen(): ReactNode {
           // The key stops a recycled row from inheriting another item's open swipe action.
           <View key={getItemKey(item)} className="pb-2">
             <DayHeading instant={item.startsAt} previousInstant={items[index - 1]?.startsAt} />
+            {isMeeting(item) && <MeetingRow meeting={item} isClashing={clashingIds.has(item.id)} />}
             {item.sessionId && (
               <StarredSessionRow
                 item={item}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useContent } from '@/hooks/content/useContent';
 import { useRemoveStar } from '@/hooks/schedule/useRemoveStar';
+import { t } from '@/i18n';
 import type { ScheduleItem } from '@/types/api';
 
 import { ScheduleCard } from './ScheduleCard';
@@ -25,7 +26,7 @@ export function StarredSessionRow({ item, sessionId, isClashing }: StarredSessio
       tone={session ? STREAM_TONES[session.stream] : 'secondary'}
       pills={session && <SessionPills session={session} />}
       onPress={() => router.push(`/sessions/${sessionId}`)}
-      onRemove={() => removeStar(sessionId, item)}
+      removeAction={{ label: t('schedule.remove'), onPress: () => removeStar(sessionId, item) }}
     />
   );
 }

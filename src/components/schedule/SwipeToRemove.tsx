@@ -2,23 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { t } from '@/i18n';
-
 import { AppText } from '../ui/AppText';
+import type { Action } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
 /** The action is hidden from screen readers, so `children` must offer it another way. */
-export function SwipeToRemove({
-  onRemove,
-  children,
-}: {
-  onRemove: () => void;
-  children: ReactNode;
-}): ReactNode {
+export function SwipeToRemove({ action, children }: { action: Action; children: ReactNode }): ReactNode {
   function handleRemovePress(swipeable: SwipeableMethods): void {
     swipeable.close();
-    onRemove();
+    action.onPress();
   }
 
   return (
@@ -32,7 +25,7 @@ export function SwipeToRemove({
           >
             <Icon name="delete" size={22} color="onPrimary" />
             <AppText variant="caption" color="onPrimary">
-              {t('schedule.remove')}
+              {action.label}
             </AppText>
           </Touchable>
         </View>

@@ -1,0 +1,1 @@
+export { BookMeetingScreen as default } from '@/components/meetings/BookMeetingScreen';

@@ -1,0 +1,1 @@
+export { MeetingDetailScreen as default } from '@/components/meetings/MeetingDetailScreen';

@@ -1,0 +1,1 @@
+export { PublishSlotsScreen as default } from '@/components/meetings/PublishSlotsScreen';
