@@ -1,4 +1,5 @@
 import { useTodaysEventSelection } from '@/hooks/events/useTodaysEventSelection';
+import { useRevokedLeadsCleanup } from '@/hooks/leads/useRevokedLeadsCleanup';
 import { useNotificationTaps } from '@/hooks/schedule/useNotificationTaps';
 import { useReminderSync } from '@/hooks/schedule/useReminderSync';
 import { useBackgroundSync } from '@/hooks/sync/useBackgroundSync';
@@ -11,5 +12,6 @@ export function BackgroundTasks(): null {
   useTodaysEventSelection();
   useReminderSync();
   useNotificationTaps();
+  useRevokedLeadsCleanup();
   return null;
 }

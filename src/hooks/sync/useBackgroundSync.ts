@@ -5,6 +5,7 @@ import { useAppScope, useUserScope } from '@/providers/contexts';
 import { createCurrentUserQuery } from '@/queries/account/currentUserQuery';
 import { CONTENT_KINDS, createContentQuery } from '@/queries/content/contentQuery';
 import { createEventsQuery } from '@/queries/events/eventsQuery';
+import { createContactRequestsQuery } from '@/queries/leads/contactRequests';
 import { createRegistrationsQuery } from '@/queries/registrations/registrationsQuery';
 import { createScheduleQuery } from '@/queries/schedule/scheduleQuery';
 import { createSettingsQuery } from '@/queries/settings/settingsQuery';
@@ -13,6 +14,7 @@ import { startBackgroundSync } from '@/sync/updates/startBackgroundSync';
 import { useSelectedEvent } from '../events/useEvents';
 
 const USER_QUERY_FACTORIES = [
+  createContactRequestsQuery,
   createCurrentUserQuery,
   createEventsQuery,
   createRegistrationsQuery,
