@@ -16,10 +16,17 @@ pub async fn store_upload(db: &impl ConnectionTrait, upload: Model) -> Result<()
     Ok(())
 }
 
-pub async fn get_upload(db: &impl ConnectionTrait, id: Uuid, now: OffsetDateTime) -> Result<Model, AppError> {
+pub async fn get_upload(
+    db: &impl ConnectionTrait,
+    event_id: Option<Uuid>,
+    id: Uuid,
+    now: OffsetDateTime,
+) -> Result<Model, AppError> {
     let upload = Entity::find_by_id(id).filter(Column::CreatedAt.gt(now - UPLOAD_LIFETIME)).one(db).await?;
     let message = "This file has already been imported, or its preview has expired.";
-    upload.ok_or_else(|| AppError::not_found("upload_not_found", message))
+    upload
+        .filter(|upload| upload.event_id == event_id)
+        .ok_or_else(|| AppError::not_found("upload_not_found", message))
 }
 
 pub async fn delete_upload(db: &impl ConnectionTrait, id: Uuid) -> Result<(), AppError> {

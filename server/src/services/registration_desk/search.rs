@@ -35,9 +35,17 @@ pub async fn search_attendees(
         .column(Column::Id)
         .filter(Column::EventId.eq(event_id))
         .apply_if(status, |select, status| select.filter(Column::Status.eq(status)));
-    let pagination = Pagination::new(query.page, matches.clone().count(db).await?);
-    let page_ids = order_by_name(matches).offset(pagination.get_start_offset()).limit(PAGE_SIZE);
-    let page_ids: Vec<Uuid> = page_ids.into_tuple().all(db).await?;
+    let list_ids = |pagination: Pagination| {
+        let ids = order_by_name(matches.clone()).offset(pagination.get_start_offset()).limit(PAGE_SIZE);
+        ids.into_tuple::<Uuid>().all(db)
+    };
+    // Each query scans the whole event, so they run together. Only a page past the end is fetched again.
+    let requested = Pagination::new(query.page, u32::MAX.into());
+    let (total_count, mut page_ids) = tokio::try_join!(matches.clone().count(db), list_ids(requested))?;
+    let pagination = Pagination::new(query.page, total_count);
+    if pagination.page_number != requested.page_number {
+        page_ids = list_ids(pagination).await?;
+    }
     let attendees = order_by_name(select_attendees(event_id)).filter(Column::Id.is_in(page_ids));
     Ok(Page { items: attendees.into_model().all(db).await?, pagination })
 }

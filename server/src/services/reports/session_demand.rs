@@ -27,8 +27,13 @@ pub struct RankedSession {
 }
 
 impl RankedSession {
-    fn get_stars_per_seat(&self) -> f64 {
-        self.capacity.map_or(0.0, |capacity| self.star_count as f64 / f64::from(capacity))
+    /// Returns `None` for a session with no capacity.
+    pub fn get_percentage_of_capacity(&self, count: i64) -> Option<f64> {
+        self.capacity.map(|capacity| count as f64 * 100.0 / f64::from(capacity))
+    }
+
+    fn get_starred_percentage(&self) -> f64 {
+        self.get_percentage_of_capacity(self.star_count).unwrap_or(0.0)
     }
 }
 
@@ -58,8 +63,8 @@ pub async fn rank_sessions(
         .all(db)
         .await?;
     sessions.sort_by(|left, right| {
-        let by_stars_per_seat = right.get_stars_per_seat().total_cmp(&left.get_stars_per_seat());
-        by_stars_per_seat.then(right.star_count.cmp(&left.star_count))
+        let by_percentage = right.get_starred_percentage().total_cmp(&left.get_starred_percentage());
+        by_percentage.then(right.star_count.cmp(&left.star_count))
     });
     Ok(sessions)
 }

@@ -1,0 +1,17 @@
+mod browser;
+mod content;
+mod dashboard;
+mod delete_account;
+mod desk;
+mod events;
+mod exports;
+mod fixtures;
+mod guards;
+mod import;
+mod markup;
+mod page;
+mod people;
+mod search;
+mod sessions;
+mod sign_in;
+mod voting;
