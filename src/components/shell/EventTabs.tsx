@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { Fragment, type ReactNode } from 'react';
 
 import type { IconName } from '@/constants/icons';
+import { useImagePrefetch } from '@/hooks/content/useImagePrefetch';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/i18n';
 import { useEvent } from '@/providers/contexts';
@@ -40,6 +41,9 @@ const TABS: Tab[] = [
 export function EventTabs(): ReactNode {
   const palette = usePalette();
   const event = useEvent();
+  // The tabs stay mounted below every screen of an event.
+  useImagePrefetch();
+
   return (
     <Tabs
       // The key resets each tab's filters and scroll position when the user switches event.
