@@ -28,10 +28,12 @@ interface AvatarProps {
 /** Shows initials until the image has loaded, and when there is none. */
 export function Avatar({ name, imageUrl, kind = 'person', size = 'small' }: AvatarProps): ReactNode {
   const { apiUrl } = useServices();
-  const [loadedUrl, setLoadedUrl] = useState<string>();
+  const [loadedImage, setLoadedImage] = useState<{ url: string; isSquare: boolean }>();
   const { className, textVariant } = SIZES[size];
   const tone = chooseTone(name);
-  const showsImage = Boolean(imageUrl) && imageUrl === loadedUrl;
+  const showsImage = Boolean(imageUrl) && imageUrl === loadedImage?.url;
+  // A square logo fills the frame like an app icon. A wordmark needs a margin.
+  const fillsFrame = kind === 'person' || loadedImage?.isSquare;
 
   return (
     <View
@@ -50,13 +52,15 @@ export function Avatar({ name, imageUrl, kind = 'person', size = 'small' }: Avat
         </AppText>
       )}
       {imageUrl ? (
-        <View className={twJoin('absolute', kind === 'person' ? 'inset-0' : 'inset-1')}>
+        <View className={twJoin('absolute', fillsFrame ? 'inset-0' : 'inset-1')}>
           <Image
             source={apiUrl + imageUrl}
             recyclingKey={imageUrl}
             cachePolicy="memory-disk"
             contentFit={kind === 'person' ? 'cover' : 'contain'}
-            onLoad={() => setLoadedUrl(imageUrl)}
+            onLoad={({ source }) =>
+              setLoadedImage({ url: imageUrl, isSquare: source.width === source.height })
+            }
             style={StyleSheet.absoluteFill}
           />
         </View>
