@@ -60,8 +60,9 @@ function renderListItem({ item, target }: ListRenderItemInfo<SpeakerListItem>): 
       </RowGroupItem>
     );
   // FlashList draws the sticky copy of a heading outside the list's padding.
+  const isStickyCopy = target === 'StickyHeader';
   return (
-    <View className={target === 'StickyHeader' ? 'bg-background px-7' : 'px-3'}>
+    <View aria-hidden={isStickyCopy} className={isStickyCopy ? 'bg-background px-7' : 'px-3'}>
       <SectionTitle title={item.letter} />
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatBooth } from '@/helpers/exhibitors/formatBooth';
+import { sortByText } from '@/helpers/text/sortByText';
 import { useContent } from '@/hooks/content/useContent';
 import { t } from '@/i18n';
 import { useEvent } from '@/providers/contexts';
@@ -32,7 +33,7 @@ export function Winners({ boothSize }: { boothSize: BoothSize }): ReactNode {
           {t('voting.winner', { count: winners.length })}
         </AppText>
       </View>
-      {winners.map((winner) => (
+      {sortByText(winners, ({ name }) => name).map((winner) => (
         <ListRow
           key={winner.id}
           title={winner.name}

@@ -4,12 +4,13 @@ import type { Event, Exhibitor } from '@/types/api';
 import { type Ballot, type BallotEntry, BOOTH_SIZES, countVotes } from './ballot';
 import type { VotingPhase } from './votingPhase';
 import { joinDetails } from '../text/joinDetails';
-import { formatDay, formatDayAndTime, formatTime, formatZoneLabel } from '../time/formatTime';
+import { formatDay, formatRelativeToDay, formatTime, formatZoneLabel } from '../time/formatTime';
 
 export function formatVotingSummary(
   event: Event,
   phase: VotingPhase,
   ballot: Ballot,
+  now: Date,
 ): { title: string; lines: string[] } {
   const { votingOpensAt, votingClosesAt } = event;
   const count = countVotes(ballot, 'cast');
@@ -26,7 +27,7 @@ export function formatVotingSummary(
         lines: [
           t('voting.castCount', { count, total }),
           joinDetails(
-            t('voting.closesAt', { time: formatDayAndTime(event, votingClosesAt) }),
+            t('voting.closesAt', { time: formatRelativeToDay(event, votingClosesAt, now) }),
             formatZoneLabel(event, votingClosesAt),
           ),
         ],
