@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { hasEnded } from '@/helpers/time/timeRange';
-import { useStaffRole } from '@/hooks/auth/useCurrentUser';
 import { useNow } from '@/hooks/device/useDeviceState';
+import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
 import { useScheduleItems } from '@/hooks/schedule/useScheduleItems';
 import { t } from '@/i18n';
 import type { Exhibitor } from '@/types/api';
@@ -12,7 +12,7 @@ import { RoundAction } from '../ui/RoundAction';
 
 export function BookMeetingAction({ exhibitor }: { exhibitor: Exhibitor }): ReactNode {
   const now = useNow();
-  const isOwnExhibitor = useStaffRole()?.exhibitorId === exhibitor.id;
+  const isOwnExhibitor = useOwnExhibitorId() === exhibitor.id;
   const isBooked = useScheduleItems().data.some(
     (item) => item.exhibitorId === exhibitor.id && !hasEnded(item, now),
   );

@@ -8,6 +8,7 @@ import type { Exhibitor, Registration } from '@/types/api';
 
 import { MeetingTimeRow } from './MeetingTimeRow';
 import { RequestStatusBanner } from './RequestStatusBanner';
+import { SharedDetails } from '../leads/SharedDetails';
 import { ClashBanner } from '../schedule/ClashBanner';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -21,7 +22,7 @@ interface BookingSheetProps {
   onClose: () => void;
 }
 
-export function BookingSheet({ exhibitor, time, onClose }: BookingSheetProps): ReactNode {
+export function BookingSheet({ exhibitor, registration, time, onClose }: BookingSheetProps): ReactNode {
   const { bookTime, isBooking, isTimeUnavailable, errorMessage } = useBooking(exhibitor, onClose);
   return (
     <Sheet isOpen title={t('meetings.book.confirmTitle')} onClose={onClose}>
@@ -30,6 +31,7 @@ export function BookingSheet({ exhibitor, time, onClose }: BookingSheetProps): R
       </RowGroup>
       <ClashBanner timeRange={time} ownKeys={time.slotIds} />
       <AppText color="secondary">{t('meetings.book.confirmMessage', { name: exhibitor.name })}</AppText>
+      <SharedDetails registration={registration} />
       <RequestStatusBanner offlineMessage={t('meetings.book.offline')} errorMessage={errorMessage} />
       {isTimeUnavailable ? (
         <Button label={t('meetings.book.chooseAnother')} onPress={onClose} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Meeting } from '@/helpers/meetings/slots';
-import { useStaffRole } from '@/hooks/auth/useCurrentUser';
+import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
 import { useMeetingCancellation } from '@/hooks/meetings/useMeetingCancellation';
 import { t } from '@/i18n';
 
@@ -18,7 +18,7 @@ interface CancelMeetingSheetProps {
 
 /** Render it inside the view of `meeting`: it closes when that view unmounts. */
 export function CancelMeetingSheet({ meeting, onClose, onCancelled }: CancelMeetingSheetProps): ReactNode {
-  const isStaff = useStaffRole()?.exhibitorId === meeting.exhibitorId;
+  const isStaff = useOwnExhibitorId() === meeting.exhibitorId;
   const { confirmCancellation, isCancelling, errorMessage } = useMeetingCancellation(meeting, onCancelled);
   return (
     <ConfirmSheet

@@ -2,12 +2,13 @@ import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { createItemEntry } from '@/helpers/calendar/calendarEntries';
 import { formatRoleAndCompany } from '@/helpers/meetings/formatRoleAndCompany';
 import { getLengthMinutes, isMeeting, type Meeting } from '@/helpers/meetings/slots';
 import { hasEnded } from '@/helpers/time/timeRange';
-import { useStaffRole } from '@/hooks/auth/useCurrentUser';
 import { useContent } from '@/hooks/content/useContent';
 import { useNow } from '@/hooks/device/useDeviceState';
+import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
 import { useSlots } from '@/hooks/meetings/useSlots';
 import { useScheduleItems } from '@/hooks/schedule/useScheduleItems';
 import { t } from '@/i18n';
@@ -17,6 +18,7 @@ import { CancelMeetingSheet } from './CancelMeetingSheet';
 import { ExhibitorCard } from './ExhibitorCard';
 import { MeetingPill } from './MeetingPill';
 import { MeetingTimeRow } from './MeetingTimeRow';
+import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
 import { ClashBanner } from '../schedule/ClashBanner';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
@@ -35,7 +37,7 @@ export function MeetingDetailScreen(): ReactNode {
   const navigation = useNavigation();
   const event = useEvent();
   const now = useNow();
-  const ownExhibitorId = useStaffRole()?.exhibitorId;
+  const ownExhibitorId = useOwnExhibitorId();
   const { data: items, loadState } = useScheduleItems();
   const [isConfirming, setIsConfirming] = useState(false);
   const meeting = items.filter(isMeeting).find(({ id }) => id === slotId);
@@ -76,7 +78,7 @@ export function MeetingDetailScreen(): ReactNode {
         )
       }
     >
-      <ScreenHeader background="card" />
+      <ScreenHeader background="card" trailing={<AddToCalendarButton entry={createItemEntry(meeting)} />} />
       <OfflineBanner loadState={loadState} />
       <RowGroup>
         <MeetingTimeRow

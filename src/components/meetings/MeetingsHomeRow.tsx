@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { isBookable } from '@/helpers/meetings/slots';
-import { useStaffRole } from '@/hooks/auth/useCurrentUser';
 import { useNow } from '@/hooks/device/useDeviceState';
+import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
 import { useSlots } from '@/hooks/meetings/useSlots';
 import { t } from '@/i18n';
 
@@ -11,7 +11,7 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
 export function MeetingsHomeRow(): ReactNode {
-  const exhibitorId = useStaffRole()?.exhibitorId;
+  const exhibitorId = useOwnExhibitorId();
   return exhibitorId ? <TeamMeetingsRow exhibitorId={exhibitorId} /> : null;
 }
 

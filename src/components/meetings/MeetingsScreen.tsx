@@ -7,8 +7,8 @@ import { filterByDate, isBookable, type MeetingSlot } from '@/helpers/meetings/s
 import { joinDetails } from '@/helpers/text/joinDetails';
 import { formatZoneLabel } from '@/helpers/time/formatTime';
 import { sortByStartTime } from '@/helpers/time/timeRange';
-import { useStaffRole } from '@/hooks/auth/useCurrentUser';
 import { useNow } from '@/hooks/device/useDeviceState';
+import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
 import { useDateParam } from '@/hooks/meetings/useDateParam';
 import { useSlots } from '@/hooks/meetings/useSlots';
 import { t } from '@/i18n';
@@ -27,7 +27,7 @@ import { SectionTitle } from '../ui/Section';
 import { StatusView } from '../ui/StatusView';
 
 export function MeetingsScreen(): ReactNode {
-  const exhibitorId = useStaffRole()?.exhibitorId;
+  const exhibitorId = useOwnExhibitorId();
   return (
     <>
       <ScreenHeader title={t('meetings.title')} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { MS_PER_MINUTE } from '@/constants/time';
 import { formatTime } from '@/helpers/time/formatTime';
-import { useStaffRole } from '@/hooks/auth/useCurrentUser';
+import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
 import { useSlotRunForm } from '@/hooks/meetings/useSlotRunForm';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { t } from '@/i18n';
@@ -35,7 +35,7 @@ const LENGTH_OPTIONS = [10, 15, 20, 30, 45, 60].map((count) => ({
 }));
 
 export function PublishSlotsScreen(): ReactNode {
-  const exhibitorId = useStaffRole()?.exhibitorId;
+  const exhibitorId = useOwnExhibitorId();
   return (
     <>
       <ScreenHeader title={t('meetings.publish.title')} />

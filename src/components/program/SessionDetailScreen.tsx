@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { createSessionEntry } from '@/helpers/calendar/calendarEntries';
 import { useContent } from '@/hooks/content/useContent';
 import { useSessionStar } from '@/hooks/schedule/useSessionStar';
 import { t } from '@/i18n';
@@ -11,6 +12,8 @@ import type { LoadState } from '@/types/loadState';
 import { SessionFacts } from './SessionFacts';
 import { SessionPills } from './SessionPills';
 import { SessionSpeakers } from './SessionSpeakers';
+import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
+import { AttendanceBanner } from '../cpd/AttendanceBanner';
 import { ClashBanner } from '../schedule/ClashBanner';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
@@ -67,10 +70,14 @@ function SessionDetail({ session, loadState }: { session: Session; loadState: Lo
         )
       }
     >
-      <ScreenHeader background="card" />
+      <ScreenHeader
+        background="card"
+        trailing={<AddToCalendarButton entry={createSessionEntry(session)} />}
+      />
       <OfflineBanner loadState={loadState} />
       {isCancelled && <Banner icon="cancel" tone="danger" message={t('program.cancelledNotice')} />}
       <SessionFacts session={session} />
+      {!isCancelled && <AttendanceBanner session={session} />}
       {!isCancelled && <ClashBanner timeRange={session} ownKeys={[session.id]} />}
       {session.description !== '' && (
         <Section title={t('program.about')}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { getReminderTime } from '@/helpers/schedule/reminders';
+import { joinDetails } from '@/helpers/text/joinDetails';
 import { formatTime } from '@/helpers/time/formatTime';
 import { useNow } from '@/hooks/device/useDeviceState';
 import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
@@ -33,19 +34,19 @@ export function ScheduleCard({
   onPress,
   removeAction,
 }: ScheduleCardProps): ReactNode {
+  const reminderText = useReminderText(item);
   return (
     <SwipeToRemove action={removeAction}>
       <AgendaCard
         timeRange={item}
         title={item.title}
-        subtitle={item.location}
+        subtitle={joinDetails(item.location, reminderText)}
         tone={isClashing ? 'danger' : tone}
         isCancelled={item.status === 'cancelled'}
         pills={
           <>
             {isClashing && <Pill tone="critical" icon="warning" label={t('schedule.clash')} />}
             {pills}
-            <ReminderPill item={item} />
           </>
         }
         onPress={onPress}
@@ -56,12 +57,10 @@ export function ScheduleCard({
   );
 }
 
-function ReminderPill({ item }: { item: ScheduleItem }): ReactNode {
+function useReminderText(item: ScheduleItem): string | null {
   const event = useEvent();
   const isPermitted = useNotificationPermission() === 'granted';
   const reminderTime = getReminderTime(item, useLeadMinutes().leadMinutes, useNow());
   if (!isPermitted || reminderTime === null) return null;
-  return (
-    <Pill icon="notification" label={t('schedule.reminderAt', { time: formatTime(event, reminderTime) })} />
-  );
+  return t('schedule.reminderAt', { time: formatTime(event, reminderTime) });
 }

@@ -12,6 +12,7 @@ import { t } from '@/i18n';
 import { MeetingRow } from './MeetingRow';
 import { ReminderBanner } from './ReminderBanner';
 import { StarredSessionRow } from './StarredSessionRow';
+import { ShareScheduleButton } from '../calendar/ShareScheduleButton';
 import { DayHeading } from '../program/DayHeading';
 import { ListFrame } from '../ui/ListFrame';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -24,7 +25,10 @@ export function ScheduleScreen(): ReactNode {
 
   return (
     <>
-      <ScreenHeader title={t('schedule.title')} />
+      <ScreenHeader
+        title={t('schedule.title')}
+        trailing={items.length > 0 && <ShareScheduleButton items={items} />}
+      />
       <ListFrame
         items={items}
         loadState={loadState}

@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 import type { ScheduleItem } from '@/types/api';
 
 import { ScheduleCard } from './ScheduleCard';
-import { SessionPills } from '../program/SessionPills';
+import { SessionStatusPill } from './SessionStatusPill';
 import { STREAM_TONES } from '../program/streamTones';
 
 interface StarredSessionRowProps {
@@ -24,7 +24,7 @@ export function StarredSessionRow({ item, sessionId, isClashing }: StarredSessio
       item={item}
       isClashing={isClashing}
       tone={session ? STREAM_TONES[session.stream] : 'secondary'}
-      pills={session && <SessionPills session={session} />}
+      pills={session && <SessionStatusPill session={session} isClashing={isClashing} />}
       onPress={() => router.push(`/sessions/${sessionId}`)}
       removeAction={{ label: t('schedule.remove'), onPress: () => removeStar(sessionId, item) }}
     />

@@ -1,8 +1,8 @@
-import { t } from '@/i18n';
 import type { Schemas } from '@/types/api';
 
+import { formatJobRole } from '../contacts/contactText';
 import { joinDetails } from '../text/joinDetails';
 
-export function formatRoleAndCompany({ jobRole, company }: Schemas['MeetingAttendee']): string {
-  return joinDetails(t(`registration.jobRoles.${jobRole}`), company);
+export function formatRoleAndCompany(attendee: Schemas['MeetingAttendee']): string {
+  return joinDetails(formatJobRole(attendee), attendee.company);
 }

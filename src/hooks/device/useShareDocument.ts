@@ -5,13 +5,16 @@ import { useServices } from './useServices';
 import { useToast } from '../ui/useToast';
 
 /** Returns a function that opens the share sheet. It never rejects: a failure appears as a toast. */
-export function useShareDocument(): (document: SharedDocument) => Promise<void> {
+export function useShareDocument(): (document: SharedDocument | Promise<SharedDocument>) => Promise<void> {
   const { sharing, crashReporter } = useServices();
   const showToast = useToast();
 
-  return (document) =>
-    sharing.shareDocument(document).catch((error) => {
+  return async (document) => {
+    try {
+      await sharing.shareDocument(await document);
+    } catch (error) {
       crashReporter.reportError(error);
       showToast({ message: t('common.unexpectedError') });
-    });
+    }
+  };
 }

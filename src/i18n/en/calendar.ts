@@ -1,1 +1,6 @@
-export const calendar = {} as const;
+export const calendar = {
+  add: 'Add to calendar',
+  shareSchedule: 'Share as a calendar file',
+  meetingTitle: 'Meeting with {{name}}',
+  cancelledTitle: 'Cancelled: {{title}}',
+} as const;

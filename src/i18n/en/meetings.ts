@@ -21,7 +21,7 @@ export const meetings = {
     emptyDayTitle: 'No free times on this day',
     emptyDayMessage: 'Choose another day.',
     confirmTitle: 'Book this meeting?',
-    confirmMessage: '{{name}} will get your name, company, role and email, and keeps them if you cancel.',
+    confirmMessage: '{{name}} gets these details, and keeps them if you cancel.',
     confirm: 'Confirm booking',
     chooseAnother: 'Choose another time',
     offline: 'You’re offline. Booking needs an internet connection.',

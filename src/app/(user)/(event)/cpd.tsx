@@ -1,0 +1,1 @@
+export { CpdScreen as default } from '@/components/cpd/CpdScreen';
