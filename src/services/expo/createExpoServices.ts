@@ -14,6 +14,7 @@ import { expoLocation } from './expoLocation';
 import { createExpoNotifications } from './expoNotifications';
 import { createExpoPushGateway } from './expoPushGateway';
 import { expoSharing } from './expoSharing';
+import { installCryptoPolyfill } from './installCryptoPolyfill';
 import { openWebSocket } from './openWebSocket';
 import { playExpoHaptic } from './playExpoHaptic';
 import { createSentryCrashReporter } from './sentryCrashReporter';
@@ -23,6 +24,7 @@ import type { DeviceServices } from '../deviceServices';
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export function createExpoServices(): DeviceServices {
+  installCryptoPolyfill();
   const { apiUrl, sentryDsn } = Constants.expoConfig?.extra ?? {};
   return {
     apiUrl,
