@@ -12,10 +12,14 @@ export function queryCamera() {
   return screen.queryByTestId('camera', { includeHiddenElements: true });
 }
 
+export function emitCameraFrame(camera: ReturnType<typeof screen.getByTestId>, payload: string) {
+  camera.props.onBarcodeScanned({ type: 'qr', data: payload });
+}
+
 /** Reports one camera frame per payload, with no render between them. */
 export function scanQrCode(...payloads: string[]) {
-  const { onBarcodeScanned } = screen.getByTestId('camera', { includeHiddenElements: true }).props;
-  return runAndSettle(() => payloads.forEach((data) => onBarcodeScanned({ type: 'qr', data })));
+  const camera = screen.getByTestId('camera');
+  return runAndSettle(() => payloads.forEach((payload) => emitCameraFrame(camera, payload)));
 }
 
 export async function enterShortCode(text: string) {

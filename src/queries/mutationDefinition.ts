@@ -1,11 +1,13 @@
 import type { DataTag, QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
+import type { RosterRegistry } from '@/stores/kiosk/RosterRegistry';
 import type { QueuedMutation } from '@/stores/queueStore';
 
 export interface MutationContext {
   api: ApiClient;
   queryClient: QueryClient;
+  rosters: RosterRegistry;
   /**
    * Changes a query's data and resolves once it is persisted. A fetch in progress is restarted, so its
    * older response cannot overwrite the change. `update` receives undefined when the query has no data.

@@ -1,1 +1,35 @@
-export const checkIn = {} as const;
+export const checkIn = {
+  title: 'Check-in',
+  tile: {
+    upcoming: 'On the day',
+    inProgress: 'Tap on arrival',
+    ended: 'Event ended',
+    pending: 'Confirming',
+    done: 'You’re in',
+  },
+  upcoming: {
+    title: 'Check-in opens on the event day.',
+    message: '{{name}} is on {{dates}} at {{venue}}.',
+  },
+  ended: {
+    title: 'Check-in has closed',
+    message: '{{name}} was on {{dates}} at {{venue}}.',
+  },
+  registrationReason: 'Register, then check yourself in and skip the queue.',
+  welcome: 'Welcome to',
+  codeTitle: 'With the venue code',
+  codeHint: 'It’s on the signs at the entrance. Works without Wi-Fi.',
+  scanCode: 'Scan the venue code',
+  locationTitle: 'With your location',
+  locationHint: 'Works within {{distance}} of the venue. We don’t keep your location.',
+  checkIn: 'Check in',
+  locating: 'Finding you…',
+  locationDenied: 'Location is off for Cuspid, so use the venue code.',
+  tooFar: 'You’re {{distance}} from {{venue}}. Move closer, or scan the venue code.',
+  noFix: 'We couldn’t find your location. Check that location services are on, or scan the venue code.',
+  meters: '{{value}} m',
+  kilometers: '{{value}} km',
+  confirmed: 'You’re checked in',
+  pendingMessage: 'Saved on this phone. We’ll confirm it, with this time, as soon as there’s a connection.',
+  showBadge: 'Show my badge',
+} as const;

@@ -1,3 +1,5 @@
+import { selfCheckInMutation } from './selfCheckInMutation';
+import { kioskScanMutation } from '../kiosk/kioskScanMutation';
 import type { MutationDefinition } from '../mutationDefinition';
 
-export const CHECK_IN_MUTATIONS: MutationDefinition<unknown>[] = [];
+export const CHECK_IN_MUTATIONS: MutationDefinition<unknown>[] = [selfCheckInMutation, kioskScanMutation];

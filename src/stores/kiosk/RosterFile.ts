@@ -34,11 +34,14 @@ export class RosterFile {
     return updates;
   }
 
-  /** `roster` is the result of `update`. It is written whole when the file is incomplete. */
+  /** `roster` is the result of `update`. It is written whole when an append is not enough. */
   async saveUpdate(update: RosterUpdate, roster: Roster): Promise<void> {
     const { files, crashReporter } = this.services;
+    // An entry with no name is a deleted account, whose details must not stay in an earlier line.
+    const erasesDetails = update.entries?.some(({ name }) => name === '');
     try {
-      if (this.isComplete) await files.appendToFile(this.fileName, `\n${JSON.stringify(update)}`);
+      if (this.isComplete && !erasesDetails)
+        await files.appendToFile(this.fileName, `\n${JSON.stringify(update)}`);
       else await files.writeFile(this.fileName, serialiseRoster(roster));
       this.isComplete = true;
     } catch (error) {

@@ -7,7 +7,6 @@ import { getCachePrefix } from '../storageKeys';
 
 /** The door at which the kiosk scans. It outlives a restart, which would otherwise cost attendees CPD hours. */
 interface DoorState {
-  eventId: string | null;
   /** Null at the main entrance. */
   sessionId: string | null;
   /** The `key` of the last `SessionPrompt` that staff answered. */
@@ -18,7 +17,6 @@ export type DoorStore = StoreApi<DoorState>;
 
 export function loadDoorStore(services: DeviceServices, userId: string): Promise<DoorStore> {
   return loadPersistedStore<DoorState>(services, `${getCachePrefix(userId)}kiosk-door`, {
-    eventId: null,
     sessionId: null,
     answeredPromptKey: null,
   });

@@ -1,0 +1,1 @@
+export { VenueScanScreen as default } from '@/components/checkIn/VenueScanScreen';

@@ -1,0 +1,1 @@
+export { DoorPickerScreen as default } from '@/components/kiosk/DoorPickerScreen';

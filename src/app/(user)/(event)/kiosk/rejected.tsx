@@ -1,0 +1,1 @@
+export { RejectedScansScreen as default } from '@/components/kiosk/RejectedScansScreen';

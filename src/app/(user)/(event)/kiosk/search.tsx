@@ -1,0 +1,1 @@
+export { NameSearchScreen as default } from '@/components/kiosk/NameSearchScreen';
