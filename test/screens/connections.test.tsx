@@ -200,9 +200,30 @@ describe('a typed note', () => {
     expect(screen.getByText('Liam Walsh')).toBeVisible();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Lou');
   });
+
+  test('follows an earlier note that arrived while it was being typed', async () => {
+    const { app, contacts, liam } = await openScanner({ isOffline: true });
+    contacts.addConnection(liam, { note: 'Met in Perth' });
+    await scanQrCode(liam.badgeToken);
+    await typeText('Note', 'Loupes');
+
+    await app.setAirplaneMode(false);
+    await pressButton('Done');
+
+    expect(contacts.connections).toMatchObject([{ note: 'Met in Perth\nLoupes' }]);
+  });
 });
 
 describe('a pending connection', () => {
+  test('adds its note to an earlier one that the phone could not show', async () => {
+    const { app, contacts, liam } = await queueScanWithNote();
+    contacts.addConnection(liam, { note: 'Met in Perth' });
+
+    await app.setAirplaneMode(false);
+
+    expect(contacts.connections).toMatchObject([{ note: 'Met in Perth\nLoupes' }]);
+  });
+
   test.each(['A light', ''])('syncs with its note changed to %j', async (note) => {
     const { app, contacts } = await queueScanWithNote();
     await pressButton(/Scanned badge/);

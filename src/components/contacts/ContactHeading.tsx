@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { type Contact, isSynced } from '@/helpers/contacts/contact';
+import type { Contact } from '@/helpers/contacts/contact';
 import { formatContactSubtitle, formatContactTitle } from '@/helpers/contacts/contactText';
 import { useEvent } from '@/providers/contexts';
 
@@ -13,7 +13,7 @@ import { ProfileHeading } from '../ui/ProfileHeading';
 export function ContactHeading({ contact }: { contact: Contact }): ReactNode {
   const title = formatContactTitle(contact);
   const subtitle = formatContactSubtitle(contact, useEvent());
-  const syncPill = !isSynced(contact) && <SyncPill contact={contact} />;
+  const syncPill = <SyncPill contact={contact} />;
 
   if (contact.person)
     return <ProfileHeading kind="person" name={title} imageUrl={null} subtitle={subtitle} pills={syncPill} />;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { type Contact, isSynced } from '@/helpers/contacts/contact';
 import { formatContactSubtitle, formatContactTitle } from '@/helpers/contacts/contactText';
@@ -11,6 +11,8 @@ import { RatingPill } from './Rating';
 import { SyncPill } from './SyncPill';
 import { ListRow } from '../ui/ListRow';
 
+const MIN_WIDTH_FOR_TRAILING_PILLS = 360;
+
 interface ContactRowProps {
   contact: Contact;
   onPress: () => void;
@@ -20,10 +22,11 @@ interface ContactRowProps {
 
 export function ContactRow({ contact, onPress, children }: ContactRowProps): ReactNode {
   const event = useEvent();
-  const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const isNarrow = useIsLargeText() || width < MIN_WIDTH_FOR_TRAILING_PILLS;
   const { leadRating } = contact;
   const pills = (leadRating || !isSynced(contact)) && (
-    <View className={isLargeText ? 'mt-1 flex-row flex-wrap gap-1' : 'items-end gap-1'}>
+    <View className={isNarrow ? 'mt-1 flex-row flex-wrap gap-1' : 'items-end gap-1'}>
       {!isSynced(contact) && <SyncPill contact={contact} />}
       {leadRating && <RatingPill rating={leadRating} />}
     </View>
@@ -34,11 +37,11 @@ export function ContactRow({ contact, onPress, children }: ContactRowProps): Rea
       title={formatContactTitle(contact)}
       subtitle={formatContactSubtitle(contact, event)}
       leading={<ContactAvatar contact={contact} />}
-      trailing={pills && !isLargeText ? pills : undefined}
+      trailing={pills && !isNarrow ? pills : undefined}
       onPress={onPress}
     >
       {children}
-      {isLargeText && pills}
+      {isNarrow && pills}
     </ListRow>
   );
 }

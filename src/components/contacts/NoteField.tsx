@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MAX_NOTE_LENGTH } from '@/helpers/contacts/contact';
+import { MAX_NOTE_LENGTH } from '@/helpers/contacts/mergeNote';
 import type { NoteDraft } from '@/hooks/contacts/useNoteDraft';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/i18n';
@@ -31,7 +31,7 @@ export function NoteField({ draft: { text, changeText }, isShared, autoFocus }: 
         textAlignVertical="top"
         value={text}
         onChangeText={changeText}
-        className={getInputClasses({ isInvalid: false, className: 'h-24' })}
+        className={getInputClasses({ isInvalid: false, className: 'h-24 leading-6' })}
       />
       <View className="flex-row gap-3">
         <View className="flex-1">

@@ -12,7 +12,11 @@ import { MissingItem } from '../ui/MissingItem';
 
 export function LeadDetailScreen(): ReactNode {
   const exhibitorId = useOwnExhibitorId();
-  return exhibitorId ? <LeadDetail exhibitorId={exhibitorId} /> : <StaffOnlyView />;
+  return exhibitorId ? (
+    <LeadDetail exhibitorId={exhibitorId} />
+  ) : (
+    <StaffOnlyView screenTitle={t('leads.title')} message={t('leads.staffOnlyMessage')} />
+  );
 }
 
 function LeadDetail({ exhibitorId }: { exhibitorId: string }): ReactNode {

@@ -33,7 +33,11 @@ const FILTER_OPTIONS: Option<RatingFilter>[] = [
 
 export function LeadsScreen(): ReactNode {
   const exhibitorId = useOwnExhibitorId();
-  return exhibitorId ? <TeamLeads exhibitorId={exhibitorId} /> : <StaffOnlyView />;
+  return exhibitorId ? (
+    <TeamLeads exhibitorId={exhibitorId} />
+  ) : (
+    <StaffOnlyView screenTitle={t('leads.title')} message={t('leads.staffOnlyMessage')} />
+  );
 }
 
 function TeamLeads({ exhibitorId }: { exhibitorId: string }): ReactNode {

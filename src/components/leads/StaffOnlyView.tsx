@@ -6,17 +6,12 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollFrame } from '../ui/ScrollFrame';
 import { StatusView } from '../ui/StatusView';
 
-/** Replaces a leads screen for a user who does not work for an exhibitor at the event. */
-export function StaffOnlyView(): ReactNode {
+/** Replaces a screen for a user who does not work for an exhibitor at the event. */
+export function StaffOnlyView({ screenTitle, message }: { screenTitle: string; message: string }): ReactNode {
   return (
     <ScrollFrame>
-      <ScreenHeader title={t('leads.title')} />
-      <StatusView
-        icon="privacy"
-        tone="secondary"
-        title={t('leads.staffOnlyTitle')}
-        message={t('leads.staffOnlyMessage')}
-      />
+      <ScreenHeader title={screenTitle} />
+      <StatusView icon="privacy" tone="secondary" title={t('leads.staffOnlyTitle')} message={message} />
     </ScrollFrame>
   );
 }

@@ -1,8 +1,6 @@
-import type { CachedConnection, Lead, LeadRating, Person } from '@/types/contacts';
+import type { CachedConnection, Connection, Lead, LeadRating, Person } from '@/types/contacts';
 
 import type { QueuedChange, ScanChange } from './contactChange';
-
-export const MAX_NOTE_LENGTH = 500;
 
 /** A row of Connections or Leads: a stored connection, a stored lead, or a scan that is not resolved yet. */
 export interface Contact {
@@ -51,15 +49,14 @@ export function createScanContact(scan: ScanChange): Contact {
 }
 
 export function createConnectionContact(connection: CachedConnection, lead: Lead | undefined): Contact {
-  const { id, badgeHashes, createdAt, note, isNoteShared, leadId } = connection;
+  const { id, badgeHashes, createdAt, isNoteShared, leadId } = connection;
   return {
     ...EMPTY_FIELDS,
     id,
     aliasIds: leadId ? [leadId, ...badgeHashes] : badgeHashes,
     person: connection,
     createdAt: Date.parse(createdAt),
-    // A shared note replaces the one written on the lead before the scan, so the user has to see that one.
-    note: note === '' && isNoteShared && lead ? getOwnNote(lead) : note,
+    note: getConnectionNote(connection, lead),
     isNoteShared,
     leadId,
     leadRating: lead?.leadRating ?? null,
@@ -106,6 +103,11 @@ export function isLead({ leadId, unresolvedScan }: Contact): boolean {
 
 export function isUnknownBadge({ rejection }: Contact): boolean {
   return rejection?.code === 'badge_not_found';
+}
+
+/** Returns the note that an edit of `connection` replaces, which may have been written on `lead` before the scan. */
+export function getConnectionNote({ note, isNoteShared }: Connection, lead: Lead | undefined): string {
+  return note === '' && isNoteShared && lead ? getOwnNote(lead) : note;
 }
 
 function getOwnNote(lead: Lead): string {

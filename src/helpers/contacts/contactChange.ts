@@ -20,6 +20,8 @@ export interface ScanChange extends BaseChange, ContactEdit {
   kind: 'scan';
   badge: Scan;
   occurredAt: string;
+  /** The note on screen when the user typed `note`, if there was one. */
+  baseNote?: string;
   /** False only if the screen told the user that their team sees the note. */
   isNotePrivate: boolean;
 }
@@ -47,9 +49,6 @@ export interface QueuedChange {
 }
 
 /** Returns a scan of the same badge, at the same time, that changes only the fields in `edit`. */
-export function createRepeatScan(
-  scan: ScanChange,
-  edit: ContactEdit & { isNotePrivate?: boolean },
-): ScanChange {
-  return { ...scan, note: undefined, leadRating: undefined, ...edit };
+export function createRepeatScan(scan: ScanChange, edit: Partial<ScanChange>): ScanChange {
+  return { ...scan, baseNote: undefined, note: undefined, leadRating: undefined, ...edit };
 }

@@ -1,6 +1,7 @@
 import { findContact } from './contact';
 import type { ContactChange } from './contactChange';
 import { createMailtoUrl } from './contactText';
+import { mergeNote } from './mergeNote';
 import {
   CHANGE_SCOPE,
   createConnection,
@@ -96,6 +97,50 @@ describe('listLeadContacts', () => {
 
   test('keeps a lead whose connection is deleted', () => {
     expect(listLeadContacts([createLead()], [createConnection()], toQueue(DELETION))).toHaveLength(1);
+  });
+});
+
+describe('mergeNote', () => {
+  const cases = [
+    [
+      'replaces the note that was on screen',
+      { baseNote: 'Old', editedNote: 'New', storedNote: 'Old' },
+      'New',
+    ],
+    ['clears the note that was on screen', { baseNote: 'Old', editedNote: '', storedNote: 'Old' }, ''],
+    [
+      'keeps a note that was not on screen',
+      { baseNote: '', editedNote: 'New', storedNote: 'Old' },
+      'Old\nNew',
+    ],
+    [
+      'replaces only the part that was on screen',
+      { baseNote: 'A', editedNote: 'B', storedNote: 'Old\nA' },
+      'Old\nB',
+    ],
+    [
+      'clears only the part that was on screen',
+      { baseNote: 'A', editedNote: '', storedNote: 'Old\nA' },
+      'Old',
+    ],
+    [
+      'truncates the earlier text to fit',
+      { baseNote: '', editedNote: 'x'.repeat(497), storedNote: '🦷🦷🦷' },
+      `🦷🦷\n${'x'.repeat(497)}`,
+    ],
+    [
+      'keeps an edit of 500 characters whole',
+      { baseNote: '', editedNote: 'x'.repeat(500), storedNote: 'Old' },
+      'x'.repeat(500),
+    ],
+  ] as const;
+
+  test.each(cases)('%s', (_name, versions, expectedNote) => {
+    expect(mergeNote(versions)).toBe(expectedNote);
+  });
+
+  test.each(cases)('is idempotent when it %s', (_name, versions, expectedNote) => {
+    expect(mergeNote({ ...versions, storedNote: expectedNote })).toBe(expectedNote);
   });
 });
 

@@ -1,16 +1,16 @@
-import { MS_PER_MINUTE } from '@/constants/time';
 import type { CachedConnection, Lead, LeadRating } from '@/types/contacts';
 
 import { applyChanges } from '../contacts/applyChanges';
 import { type Contact, createLeadContact } from '../contacts/contact';
 import type { ContactChange, QueuedChange } from '../contacts/contactChange';
-import { getLocalDate, getOffsetMinutes, parseDate, type TimeZone } from '../time/eventTime';
+import { getLocalDate, type TimeZone } from '../time/eventTime';
+import { toInstant } from '../time/toInstant';
 
 export const LEAD_RATINGS = ['hot', 'warm', 'cold'] as const satisfies LeadRating[];
 
 export type RatingFilter = LeadRating | 'all' | 'unrated';
 
-export interface LeadCounts {
+interface LeadCounts {
   todayCount: number;
   eventCount: number;
   hotCount: number;
@@ -38,7 +38,7 @@ export function matchesRating({ leadRating }: Contact, filter: RatingFilter): bo
 /** Pending scans count, and rejected ones do not. */
 export function countLeads(contacts: Contact[], zone: TimeZone, now: Date): LeadCounts {
   const leads = contacts.filter(({ rejection }) => !rejection);
-  const dayStart = getDayStart(zone, now);
+  const dayStart = toInstant(zone, getLocalDate(zone, now), 0).getTime();
   return {
     todayCount: leads.filter(({ createdAt }) => createdAt >= dayStart).length,
     eventCount: leads.length,
@@ -58,11 +58,4 @@ function toTeamChange(change: ContactChange): ContactChange | null {
     case 'editLead':
       return change;
   }
-}
-
-/** Returns the epoch milliseconds of the latest midnight in `zone`. The offset may have changed since then. */
-function getDayStart(zone: TimeZone, now: Date): number {
-  const utcMidnight = parseDate(getLocalDate(zone, now)).valueOf();
-  const estimate = utcMidnight - getOffsetMinutes(zone, now) * MS_PER_MINUTE;
-  return utcMidnight - getOffsetMinutes(zone, estimate) * MS_PER_MINUTE;
 }

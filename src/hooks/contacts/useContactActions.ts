@@ -9,7 +9,7 @@ import { useOwnExhibitorId } from '../leads/useOwnExhibitorId';
 import { useEnqueue } from '../sync/useQueue';
 
 /** Each action resolves with false, after telling the user, when its change could not be stored. */
-export interface ContactActions {
+interface ContactActions {
   /** Whether the team sees the note that `saveNote` saves. The screen must say which is the case. */
   isNoteShared: boolean;
   canRate: boolean;
@@ -27,7 +27,8 @@ export function useContactActions(contact: Contact): ContactActions {
 
   function saveNote(note: string): Promise<boolean> {
     const isNotePrivate = !isNoteShared;
-    if (unresolvedScan) return enqueueChange(createRepeatScan(unresolvedScan, { note, isNotePrivate }));
+    if (unresolvedScan)
+      return enqueueChange(createRepeatScan(unresolvedScan, { baseNote: contact.note, note, isNotePrivate }));
     if (contact.id === leadId) return enqueueChange({ kind: 'editLead', ...target, note });
     return enqueueChange({ kind: 'editConnection', ...target, note, isNotePrivate });
   }

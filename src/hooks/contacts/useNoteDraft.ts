@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { mergeNote } from '@/helpers/contacts/mergeNote';
 import { useAppScope } from '@/providers/contexts';
 
 export interface NoteDraft {
@@ -14,20 +15,23 @@ export interface NoteDraft {
 export function useNoteDraft(storedNote: string, saveNote: (note: string) => Promise<boolean>): NoteDraft {
   const { deviceStore } = useAppScope();
   const [typedText, setTypedText] = useState<string | null>(null);
-  const unsavedNoteRef = useRef<string | null>(null);
+  const text = typedText ?? storedNote;
+  /** The text before the first unsaved keystroke. Null while there is nothing to save. */
+  const baseNoteRef = useRef<string | null>(null);
 
-  function changeText(text: string): void {
-    setTypedText(text);
-    unsavedNoteRef.current = text.trim();
+  function changeText(newText: string): void {
+    if (baseNoteRef.current === null) baseNoteRef.current = text.trim();
+    setTypedText(newText);
   }
 
   async function saveDraft(): Promise<boolean> {
-    const note = unsavedNoteRef.current;
-    unsavedNoteRef.current = null;
-    if (note === null || note === storedNote) return true;
+    const baseNote = baseNoteRef.current;
+    if (baseNote === null) return true;
+    baseNoteRef.current = null;
 
-    const isSaved = await saveNote(note);
-    if (!isSaved && unsavedNoteRef.current === null) unsavedNoteRef.current = note;
+    const note = mergeNote({ baseNote, editedNote: text.trim(), storedNote });
+    const isSaved = note === storedNote || (await saveNote(note));
+    if (!isSaved) baseNoteRef.current = baseNote;
     return isSaved;
   }
 
@@ -42,5 +46,5 @@ export function useNoteDraft(storedNote: string, saveNote: (note: string) => Pro
     };
   }, [deviceStore]);
 
-  return { text: typedText ?? storedNote, isEdited: typedText !== null, changeText, saveDraft };
+  return { text, isEdited: typedText !== null, changeText, saveDraft };
 }

@@ -3,6 +3,7 @@ import { validate as isUuid } from 'uuid';
 import { deleteConnection, patchConnection, postConnection } from '@/api/connections';
 import { patchLead } from '@/api/leads';
 import { upsertById } from '@/helpers/collections/upsertById';
+import { getConnectionNote } from '@/helpers/contacts/contact';
 import type {
   ConnectionDeletion,
   ConnectionEdit,
@@ -10,6 +11,7 @@ import type {
   LeadEdit,
   ScanChange,
 } from '@/helpers/contacts/contactChange';
+import { mergeNote } from '@/helpers/contacts/mergeNote';
 import { addScannedLead, copySharedNote } from '@/helpers/leads/leadUpdates';
 import type { Connection, Lead } from '@/types/contacts';
 
@@ -21,7 +23,7 @@ import type { MutationContext, MutationDefinition } from '../mutationDefinition'
 export const contactMutation: MutationDefinition<ContactChange> = {
   type: 'changeContact',
   resource: 'contacts',
-  // A rejected scan stays in the list with its note, because the person may be long gone.
+  // A rejected scan stays in the list with its note, because the user may be unable to repeat it.
   isResendable: ({ kind }) => kind === 'scan',
   sendMutation(context, change) {
     switch (change.kind) {
@@ -37,32 +39,31 @@ export const contactMutation: MutationDefinition<ContactChange> = {
   },
 };
 
+/** Resolves the badge first, so that the note is merged with the one that the server already has. */
 async function sendScan(context: MutationContext, scan: ScanChange): Promise<void> {
-  const { eventId, exhibitorId, badge, occurredAt, note, isNotePrivate, leadRating } = scan;
-  const connection = await postConnection(context.api, {
-    eventId,
-    badgeIdentifier: badge.value,
-    occurredAt,
-    note,
-    isNotePrivate,
-    leadRating,
-  });
+  const { eventId, exhibitorId, badge, occurredAt, baseNote = '', note, isNotePrivate, leadRating } = scan;
+  const request = { eventId, badgeIdentifier: badge.value, occurredAt, isNotePrivate, leadRating };
+  const connection = await postConnection(context.api, request);
   await storeConnection(context, connection, [scan.contactId]);
-  await updateLeads(context, exhibitorId, (leads) => {
-    const scannedLeads = addScannedLead(leads, connection, scan);
-    return note ? copySharedNote(scannedLeads, connection, new Date()) : scannedLeads;
-  });
+  await updateLeads(context, exhibitorId, (leads) => addScannedLead(leads, connection, scan));
 
-  // On a scan, the server reads an empty note or rating as "keep". Removing one takes an edit.
-  if (note === '' && connection.note !== '') {
+  if (note !== undefined) {
+    const leads = context.queryClient.getQueryData(createLeadsQuery(context, exhibitorId).queryKey);
+    const lead = leads?.find(({ id }) => id === connection.leadId);
+    const mergedNote = mergeNote({
+      baseNote,
+      editedNote: note,
+      storedNote: getConnectionNote(connection, lead),
+    });
     await sendConnectionEdit(context, {
       eventId,
       exhibitorId,
       contactId: connection.id,
-      note,
+      note: mergedNote,
       isNotePrivate,
     });
   }
+  // On a scan, the server reads a null rating as "keep".
   if (leadRating === null && connection.leadId) {
     await sendLeadEdit(context, { eventId, exhibitorId, contactId: connection.leadId, leadRating });
   }
