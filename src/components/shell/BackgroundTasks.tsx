@@ -1,4 +1,5 @@
 import { useTodaysEventSelection } from '@/hooks/events/useTodaysEventSelection';
+import { useRosterSync } from '@/hooks/kiosk/useRosterSync';
 import { useRevokedLeadsCleanup } from '@/hooks/leads/useRevokedLeadsCleanup';
 import { useNotificationTaps } from '@/hooks/schedule/useNotificationTaps';
 import { useReminderSync } from '@/hooks/schedule/useReminderSync';
@@ -13,5 +14,6 @@ export function BackgroundTasks(): null {
   useReminderSync();
   useNotificationTaps();
   useRevokedLeadsCleanup();
+  useRosterSync();
   return null;
 }
