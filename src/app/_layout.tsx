@@ -1,3 +1,4 @@
 import '../../global.css';
 
 export { RootLayout as default } from '@/components/shell/RootLayout';
+export { RecoveryScreen as ErrorBoundary } from '@/components/shell/RecoveryScreen';
