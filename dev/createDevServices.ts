@@ -4,22 +4,37 @@ import { Platform } from 'react-native';
 import type { DeviceServices } from '@/services/deviceServices';
 import { createExpoServices } from '@/services/expo/createExpoServices';
 
+import { addSimulatedTaps, type TappableNotifications } from './standIns/addSimulatedTaps';
 import { createBrowserServices } from './standIns/browserServices';
 import { FakePushGateway } from './standIns/FakePushGateway';
+import { SimulatedLocation } from './standIns/SimulatedLocation';
 
-/** The phone's own services, with stand-ins for those that a browser lacks. */
-export function createDevServices(): DeviceServices {
-  const expoServices = createExpoServices();
-  const services = { ...expoServices, push: new FakePushGateway(`dev-${expoServices.createId()}`) };
-  if (Platform.OS !== 'web') {
-    return { ...services, apiUrl: getApiUrl(Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost') };
-  }
-  // End-to-end tests share one bundle, and give each page the address of its own server.
-  const apiUrl = localStorage.getItem('cuspid.dev.apiUrl') ?? getApiUrl(location.hostname);
-  return { ...services, ...createBrowserServices(), apiUrl };
+export interface DevServices extends DeviceServices {
+  push: FakePushGateway;
+  location: SimulatedLocation;
+  notifications: TappableNotifications;
 }
 
-function getApiUrl(bundleHost: string): string {
+/** The phone's own services, with stand-ins for those that the dev panel controls or a browser lacks. */
+export function createDevServices(): DevServices {
+  const services = { ...createExpoServices(), ...(Platform.OS === 'web' && createBrowserServices()) };
+  return {
+    ...services,
+    apiUrl: getApiUrl(),
+    push: new FakePushGateway(`dev-${services.createId()}`),
+    location: new SimulatedLocation(services.location),
+    notifications: addSimulatedTaps(services.notifications),
+  };
+}
+
+function getApiUrl(): string {
+  if (Platform.OS !== 'web')
+    return getDefaultApiUrl(Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost');
+  // End-to-end tests share one bundle, and give each page the address of its own server.
+  return localStorage.getItem('cuspid.dev.apiUrl') ?? getDefaultApiUrl(location.hostname);
+}
+
+function getDefaultApiUrl(bundleHost: string): string {
   return (
     process.env.EXPO_PUBLIC_API_URL ?? `http://${bundleHost}:${process.env.EXPO_PUBLIC_API_PORT ?? 8080}`
   );

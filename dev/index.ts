@@ -8,7 +8,9 @@ import { createApp } from '@/createApp';
 
 import { configureBarcodeDecoder } from './configureBarcodeDecoder';
 import { createDevServices } from './createDevServices';
+import { createDevPanel } from './panel/createDevPanel';
 
 if (Platform.OS === 'web') void configureBarcodeDecoder();
 
-registerRootComponent(createApp(createDevServices()));
+const services = createDevServices();
+registerRootComponent(createApp(services, createDevPanel(services)));
