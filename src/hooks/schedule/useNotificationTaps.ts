@@ -11,6 +11,8 @@ export function useOpenNotificationTarget(): (target: NotificationTarget) => voi
   return ({ eventId, sessionId }) => {
     openEvent(eventId, '/schedule');
     if (sessionId) router.push(`/sessions/${sessionId}`);
+    // `openEvent` selects a tab only when it has a screen to close.
+    else router.navigate('/schedule');
   };
 }
 
