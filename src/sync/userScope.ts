@@ -26,8 +26,6 @@ import { handleLiveMessage } from './updates/syncTriggers';
 export interface UserScope extends Credentials, MutationContext {
   queue: MutationQueue;
   syncScheduler: SyncScheduler;
-  /** Refetches the user's data and syncs content. */
-  refreshLoop: { requestRun(): void };
   changeTracker: ScheduleChangeTracker;
   liveConnection: LiveConnection;
   pushRegistration: PushRegistration;
@@ -98,7 +96,6 @@ export async function openUserScope(
     userId,
     queue,
     syncScheduler,
-    refreshLoop: { requestRun: () => syncScheduler.scheduleFullSync(0) },
     changeTracker,
     liveConnection,
     pushRegistration,

@@ -10,7 +10,7 @@ import type { Registration } from '@/types/api';
 export function useRegistrationMutation<Values = void>(
   sendRequest: (api: ApiClient, values: Values) => Promise<Registration>,
 ): UseMutationResult<void, Error, Values> {
-  const { api, updateQuery, refreshLoop } = useUserScope();
+  const { api, updateQuery, syncScheduler } = useUserScope();
   return useMutation({
     async mutationFn(values: Values) {
       const registration = await sendRequest(api, values);
@@ -18,7 +18,7 @@ export function useRegistrationMutation<Values = void>(
         upsertById(registrations, registration),
       );
       // Votes and meetings depend on the registration.
-      refreshLoop.requestRun();
+      syncScheduler.scheduleFullSync(0);
     },
   });
 }

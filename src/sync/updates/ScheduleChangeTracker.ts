@@ -95,9 +95,17 @@ export class ScheduleChangeTracker {
         this.addChange({ kind: 'booked', item });
     }
     for (const [key, item] of previousItems) {
-      if (!items.has(key) && isFetched && isAttendable(item, now))
+      if (items.has(key)) continue;
+      this.removeObsoleteChange(key);
+      if (isFetched && isAttendable(item, now))
         this.setState({ missingItems: [...this.listMissingItems(), item] });
     }
+  }
+
+  /** Once an item has left the schedule, only its deletion needs a notice. */
+  private removeObsoleteChange(itemKey: string): void {
+    const change = this.store.getState().changes.find(({ item }) => getItemKey(item) === itemKey);
+    if (change && change.kind !== 'deleted') this.dismissChanges([change]);
   }
 
   private isAtOwnBooth({ exhibitorId }: ScheduleItem): boolean {
