@@ -8,7 +8,7 @@ use time::OffsetDateTime;
 use uuid::Uuid;
 
 use super::{meetings, organisers, roster, users};
-use crate::entities::{sign_in_code, staff_role, user};
+use crate::entities::{organiser, sign_in_code, staff_role, user};
 use crate::error::AppError;
 use crate::gateways::change_notifications::notify_user_changed;
 
@@ -21,13 +21,14 @@ pub async fn delete_account(
 }
 
 /// Deletes everything stored for the normalised `email`, which can hold roles without having a user.
-/// The last organiser keeps their back office access, because nobody else could grant it again.
+/// Deletes nothing for the last organiser, because nobody could sign in to the back office afterwards.
 pub async fn delete_account_by_email(
     db: &DatabaseConnection,
     email: &str,
     now: OffsetDateTime,
 ) -> Result<(), AppError> {
     let transaction = db.begin().await?;
+    remove_back_office_access(&transaction, email).await?;
     // The lock makes concurrent inserts that refer to the user wait, and then fail.
     let user =
         user::Entity::find().filter(user::Column::Email.eq(email)).lock_exclusive().one(&transaction).await?;
@@ -35,9 +36,18 @@ pub async fn delete_account_by_email(
         delete_user(&transaction, user.id, now).await?;
     }
     staff_role::Entity::delete_many().filter(staff_role::Column::Email.eq(email)).exec(&transaction).await?;
-    organisers::remove_organiser_unless_last(&transaction, email).await?;
     sign_in_code::Entity::delete_by_id(email).exec(&transaction).await?;
     transaction.commit().await?;
+    Ok(())
+}
+
+async fn remove_back_office_access(transaction: &DatabaseTransaction, email: &str) -> Result<(), AppError> {
+    let is_organiser = organiser::Entity::find_by_id(email).one(transaction).await?.is_some();
+    if is_organiser && !organisers::remove_organiser_unless_last(transaction, email).await? {
+        let message = "This account belongs to the only organiser. \
+                       Add another organiser in the back office first, then delete it.";
+        return Err(AppError::unprocessable("last_organiser", message));
+    }
     Ok(())
 }
 

@@ -173,14 +173,27 @@ async fn deletion_by_email_removes_data_of_person_who_never_signed_in() {
 }
 
 #[tokio::test]
-async fn deletion_by_last_organiser_keeps_back_office_access() {
-    let app = TestApp::start().await;
-    let user = app.create_user().await;
-    add_organiser(&app, &user.email).await;
+async fn deletion_by_last_organiser_is_rejected_and_deletes_nothing() {
+    let fixture = EntranceFixture::create().await;
+    add_organiser(&fixture.app, &fixture.attendee.email).await;
 
-    user.delete("/account").await;
+    let response = fixture.attendee.delete("/account").await;
 
-    assert_eq!(find_tables_containing(&app, &user.email).await, ["organisers"]);
+    assert_error(&response, StatusCode::UNPROCESSABLE_ENTITY, "last_organiser");
+    response.assert_text_contains("Add another organiser");
+    assert_eq!(find_tables_containing(&fixture.app, &fixture.attendee.email).await, ["organisers", "users"]);
+    assert_eq!(fixture.get_registration().await["status"], "registered");
+}
+
+#[tokio::test]
+async fn concurrent_deletions_by_both_organisers_leave_one() {
+    let EntranceFixture { app, attendee, staff, .. } = EntranceFixture::create().await;
+    add_organiser(&app, &attendee.email).await;
+    add_organiser(&app, &staff.email).await;
+
+    tokio::join!(attendee.delete("/account"), staff.delete("/account"));
+
+    assert_eq!(organisers::list_organisers(&app.state.db).await.unwrap().len(), 1);
 }
 
 #[tokio::test]
