@@ -10,7 +10,7 @@ use spreadsheets::{ExportArguments, ImportArguments};
 use crate::config::{DatabaseConfig, ServeConfig};
 use crate::error::AppError;
 use crate::gateways::clock::{Clock, SystemClock};
-use crate::services::organisers;
+use crate::services::{organisers, restore};
 use crate::values::email::Email;
 use crate::{database, router, serve};
 
@@ -37,6 +37,8 @@ enum Command {
         #[command(flatten)]
         database: DatabaseConfig,
     },
+    /// Make phones reload their cached data; run it after restoring a backup, before `serve`
+    FinishRestore(DatabaseConfig),
     /// Print the OpenAPI document
     ExportOpenapi,
 }
@@ -54,6 +56,13 @@ impl Cli {
                 let db = connect_migrated_database(&database).await?;
                 organisers::add_organiser(&db, &email, SystemClock.now()).await.map_err(expose_cause)?;
                 println!("{} can sign in at /admin", email.as_str());
+                Ok(())
+            }
+            Command::FinishRestore(config) => {
+                let db = connect_migrated_database(&config).await?;
+                let event_count =
+                    restore::invalidate_client_caches(&db, SystemClock.now()).await.map_err(expose_cause)?;
+                println!("events that phones will reload: {event_count}");
                 Ok(())
             }
             Command::ExportOpenapi => {

@@ -21,6 +21,7 @@ pub mod rate_limits;
 pub mod registration_desk;
 pub mod registrations;
 pub mod reports;
+pub mod restore;
 pub mod roles;
 pub mod roster;
 pub mod schedule;

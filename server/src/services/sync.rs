@@ -6,7 +6,7 @@ use sea_orm::{
 };
 use uuid::Uuid;
 
-use super::published_content;
+use super::{published_content, restore};
 use crate::entities::enums::ExhibitorStatus;
 use crate::entities::{event, exhibitor, session, speaker, sponsor, tombstone};
 use crate::error::AppError;
@@ -40,6 +40,7 @@ pub async fn validate_cursor(db: &DatabaseConnection, cursor: SyncCursor) -> Res
     if cursor.since > revision {
         return Err(AppError::unprocessable("revision_ahead", "The saved program needs to be reloaded."));
     }
+    restore::require_same_epoch(cursor.since, revision)?;
     Ok(revision)
 }
 
