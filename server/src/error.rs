@@ -3,7 +3,7 @@
 use std::collections::BTreeMap;
 
 use heck::ToLowerCamelCase;
-use sea_orm::{DbErr, RuntimeErr, sqlx};
+use sea_orm::{DbErr, RuntimeErr, SqlErr, sqlx};
 use time::Duration;
 use validator::ValidationErrors;
 
@@ -62,10 +62,22 @@ impl From<DbErr> for AppError {
         let cause = error.to_string();
         if is_transient(&error) {
             Self::Unavailable { message: "Cuspid is unavailable right now. Please try again shortly.", cause }
+        } else if is_race_with_deletion(&error) {
+            tracing::warn!(cause, "write conflicted with a concurrent change");
+            Self::unprocessable(
+                "concurrent_change",
+                "That has just been changed or removed, so nothing was saved.",
+            )
         } else {
             Self::Internal { cause }
         }
     }
+}
+
+/// Services read a row before they refer to it or update it, so these errors mean that it has since changed.
+fn is_race_with_deletion(error: &DbErr) -> bool {
+    matches!(error, DbErr::RecordNotUpdated)
+        || matches!(error.sql_err(), Some(SqlErr::ForeignKeyConstraintViolation(_)))
 }
 
 /// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
