@@ -10,6 +10,7 @@ mod connections;
 mod content;
 mod content_editing;
 mod events;
+mod faults;
 mod http;
 mod images;
 mod import;

@@ -1,5 +1,4 @@
 mod configuration;
 mod errors;
 mod headers;
-mod logging;
 mod outages;

@@ -4,10 +4,10 @@ use cuspid_server::entities::{organiser, sponsor};
 use cuspid_server::import::Kind;
 use sea_orm::EntityTrait;
 use tempfile::TempDir;
-use tokio::process::Command;
 
 use super::Fixture;
 use crate::images::create_transparent_png;
+use crate::support::create_server_command;
 
 struct CommandOutput {
     exit_code: i32,
@@ -21,12 +21,9 @@ async fn run_command(fixture: &Fixture, arguments: &str) -> CommandOutput {
     fs::write(directory.path().join("valid.csv"), "name,tier,logo,Paid\nAcacia,gold,logo.png,yes").unwrap();
     fs::write(directory.path().join("logo.png"), create_transparent_png(8, 8)).unwrap();
     fs::write(directory.path().join("invalid.csv"), "name,tier\nAcacia,gold\nBanksia,bronze").unwrap();
-    let output = Command::new(env!("CARGO_BIN_EXE_cuspid-server"))
+    let output = create_server_command(&fixture.app.database.url)
         .args(arguments.replace("SLUG", &fixture.event.slug).split(' '))
         .current_dir(directory.path())
-        .env_clear()
-        .env("DATABASE_URL", &fixture.app.database.url)
-        .envs(std::env::vars().filter(|(name, _)| name.starts_with("PG")))
         .output()
         .await
         .unwrap();

@@ -1,7 +1,7 @@
 mod email;
 mod imports;
-mod mock_relay;
-mod push;
+pub mod mock_relay;
+pub mod push;
 mod session_changes;
 mod workers;
 

@@ -20,7 +20,7 @@ async fn start_with_relay() -> (TestApp, MockRelay, TestUser, session::Model) {
 }
 
 /// Returns the new push token.
-async fn register_device(user: &TestUser, platform: &str) -> String {
+pub async fn register_device(user: &TestUser, platform: &str) -> String {
     let token = hex::encode(rand::random::<[u8; 32]>());
     user.put("/settings")
         .json(&json!({ "pushToken": token, "pushPlatform": platform }))

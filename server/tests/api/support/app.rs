@@ -49,8 +49,12 @@ impl TestAppBuilder {
     }
 
     /// Starts a second instance on the database of `app`.
-    pub fn with_database_of(mut self, app: &TestApp) -> Self {
-        self.database = Some(app.database.clone());
+    pub fn with_database_of(self, app: &TestApp) -> Self {
+        self.with_database(app.database.clone())
+    }
+
+    pub fn with_database(mut self, database: Arc<TestDatabase>) -> Self {
+        self.database = Some(database);
         self
     }
 

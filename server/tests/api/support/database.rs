@@ -5,7 +5,9 @@ use cuspid_server::database;
 use sea_orm::sqlx::{self, AssertSqlSafe, Connection, PgConnection};
 use url::Url;
 
-/// A migrated database on the server at `DATABASE_URL`, dropped with this value.
+use super::wait_until;
+
+/// A database on the server at `DATABASE_URL`, dropped with this value.
 pub struct TestDatabase {
     pub name: String,
     pub url: String,
@@ -15,9 +17,32 @@ impl TestDatabase {
     pub async fn create_migrated() -> Self {
         let mut connection = connect_as_admin().await;
         let template = get_or_create_template(&mut connection).await;
+        Self::copy_template(&mut connection, &template).await
+    }
+
+    pub async fn create_empty() -> Self {
+        let mut connection = connect_as_admin().await;
+        // A test that created the template later would drop this database as one of an earlier build.
+        get_or_create_template(&mut connection).await;
+        Self::copy_template(&mut connection, "template0").await
+    }
+
+    async fn copy_template(connection: &mut PgConnection, template: &str) -> Self {
         let name = format!("{}_{:x}", get_name_prefix(), rand::random::<u64>());
-        execute_sql(&mut connection, format!("CREATE DATABASE {name} TEMPLATE {template}")).await;
+        execute_sql(connection, format!("CREATE DATABASE {name} TEMPLATE {template} ENCODING 'UTF8'")).await;
         Self { url: get_database_url(&name), name }
+    }
+
+    /// Waits until at least `expected_count` statements are waiting for a lock.
+    pub async fn wait_for_blocked_statements(&self, expected_count: i64) {
+        let sql =
+            "SELECT count(*) >= $2 FROM pg_stat_activity WHERE datname = $1 AND wait_event_type = 'Lock'";
+        let mut connection = connect_as_admin().await;
+        wait_until("statements wait for a lock", async || {
+            let query = sqlx::query_scalar(sql).bind(&self.name).bind(expected_count);
+            query.fetch_one(&mut connection).await.unwrap()
+        })
+        .await;
     }
 
     /// Ends every open connection, as a restart of PostgreSQL does.
