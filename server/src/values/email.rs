@@ -7,6 +7,7 @@ use validator::ValidateEmail;
 /// An email address. Surrounding whitespace and case are ignored.
 #[derive(Clone, Debug, PartialEq, Eq, Hash, Deserialize, ToSchema)]
 #[serde(try_from = "String")]
+#[schema(format = Email)]
 pub struct Email(String);
 
 impl Email {

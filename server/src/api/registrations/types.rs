@@ -21,6 +21,7 @@ pub struct RegistrationRequest {
     job_role: JobRole,
     company: Text,
     state: AustralianState,
+    /// An Australian mobile number, such as `0491 570 156`.
     mobile: Text,
     cpd_number: Option<Text>,
 }
