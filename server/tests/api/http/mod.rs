@@ -1,4 +1,7 @@
+mod access;
 mod configuration;
 mod errors;
+mod extreme_values;
 mod headers;
 mod outages;
+mod scenario;
