@@ -33,7 +33,7 @@ export function ExhibitorHeading({ exhibitor }: { exhibitor: Exhibitor }): React
           </>
         }
       />
-      <View className="-mx-3 mt-1 flex-row">
+      <View className="mt-1 flex-row gap-2">
         <RoundAction
           icon={isPreferred ? 'heartFilled' : 'heart'}
           label={t(isPreferred ? 'exhibitors.preferred' : 'exhibitors.markPreferred')}
