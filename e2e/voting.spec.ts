@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import type { Schemas } from './support/ApiClient';
 import { getVisibleText, openEvent, pressButton, setOffline, signInOnPhone } from './support/appActions';
 import { expect, test as baseTest } from './support/fixtures';
-import type { Schemas } from './support/ApiClient';
 import { runQuery } from '../dev/scripts/lib/database';
 import { TEST_LOGINS } from '../dev/seed/testLogins';
 

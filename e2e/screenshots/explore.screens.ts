@@ -106,8 +106,12 @@ test('account deletion', async ({ openHome }) => {
 
 test('long content with no images', async ({ openHome, dataEnvironment: { DATABASE_URL } }) => {
   for (const table of ['exhibitors', 'sponsors']) {
-    await runQuery(DATABASE_URL, `UPDATE ${table} SET name = concat_ws(' ', left(name, 1), $1::text), logo_key = NULL
-       WHERE name ~ '^(Acacia|Banksia|Coral)'`, [LONG_NAME]);
+    await runQuery(
+      DATABASE_URL,
+      `UPDATE ${table} SET name = concat_ws(' ', left(name, 1), $1::text), logo_key = NULL
+       WHERE name ~ '^(Acacia|Banksia|Coral)'`,
+      [LONG_NAME],
+    );
   }
   await runQuery(
     DATABASE_URL,

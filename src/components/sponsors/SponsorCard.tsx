@@ -35,7 +35,9 @@ function FeaturedSponsor({ sponsor: { name, logoUrl, blurb, exhibitor } }: Spons
       <View className="flex-row items-center gap-3">
         <Avatar name={name} imageUrl={logoUrl} kind="company" size="medium" />
         <View className="flex-1">
-          <AppText variant="heading" numberOfLines={3}>{name}</AppText>
+          <AppText variant="heading" numberOfLines={3}>
+            {name}
+          </AppText>
           {exhibitor && (
             <AppText variant="detail" color="secondary">
               {formatBooth(exhibitor)}
