@@ -13,12 +13,12 @@ async fn fetch_profile_status(deployment: &Deployment) -> StatusCode {
 
 async fn assert_unavailable_only_during_outage(deployment: &Deployment, outage_mode: ProxyMode) {
     deployment.database_proxy.set_mode(outage_mode);
-    let outage_status = fetch_profile_status(&deployment).await;
+    let outage_status = fetch_profile_status(deployment).await;
     deployment.database_proxy.set_mode(ProxyMode::Forward);
 
     assert_eq!(outage_status, StatusCode::SERVICE_UNAVAILABLE);
     wait_until("the same token is accepted", async || {
-        let status = fetch_profile_status(&deployment).await;
+        let status = fetch_profile_status(deployment).await;
         assert!(matches!(status, StatusCode::OK | StatusCode::SERVICE_UNAVAILABLE), "got {status}");
         status == StatusCode::OK
     })

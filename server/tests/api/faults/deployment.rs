@@ -1,11 +1,12 @@
 //! The server binary, connected to each of its dependencies through a `TcpProxy`.
 
+use std::collections::HashSet;
+
 use cuspid_server::entities::{event, registration, session};
 use reqwest::{Method, RequestBuilder, StatusCode};
 use sea_orm::ActiveValue::Set;
 use sea_orm::{ColumnTrait, DatabaseTransaction, EntityTrait, QueryFilter, QuerySelect, TransactionTrait};
 use serde_json::json;
-use std::collections::HashSet;
 use time::{Duration, OffsetDateTime};
 use tokio::process::Command;
 use tokio::task::JoinHandle;
