@@ -20,7 +20,9 @@ pub async fn request_code(state: &AppState, address: IpAddr, form: Form) -> Form
 /// Shows a wrong or expired code beside its field. Other errors belong to the whole form.
 pub fn add_code_error(form: Form, error: AppError) -> Form {
     form.with_error(match error {
-        AppError::Unprocessable { message, .. } => AppError::invalid_field("code", message),
+        AppError::Unprocessable { code, message } if code.starts_with("code_") => {
+            AppError::invalid_field("code", message)
+        }
         error => error,
     })
 }
