@@ -60,8 +60,10 @@
   {% for tally in tallies %}
   <section class="card">
     <header class="card-header">
-      <h2>{{ tally.booth_size.get_label() }} booths</h2>
-      <span class="secondary">{{ text::format_quantity(self::count_votes(tally), "vote", "votes") }}</span>
+      <div>
+        <h2>{{ tally.booth_size.get_label() }} booths</h2>
+        <p class="secondary">{{ text::format_quantity(self::count_votes(tally), "vote", "votes") }}</p>
+      </div>
     </header>
     {% for exhibitor in tally.exhibitors if is_winner(exhibitor) %}
     <div class="winner media city-gradient" data-city="{{ event.get_city_name() }}">
