@@ -86,6 +86,7 @@ test('meetings', async ({ openHome, signInToApi }) => {
   await pressButton(phone, 'Confirm booking');
   await captureScreen(phone, 'planning/07-booked');
 
+  await pressButton(staffPhone, 'Dismiss all');
   await captureScreen(staffPhone, 'planning/08-staff');
   await pressButton(staffPhone, /^Cancel meeting with Wilhelmina/);
   await captureScreen(staffPhone, 'planning/09-staff-cancel');

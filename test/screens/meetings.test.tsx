@@ -377,9 +377,9 @@ describe('exhibitor staff', () => {
     expect(screen.getByText('Liam Walsh')).toBeVisible();
   });
 
-  test('an attendee who opens the staff screen is told who it is for', async () => {
+  test('an attendee who opens the staff screen is told where their meetings are', async () => {
     await new TestApp().launchSignedIn('/meetings');
 
-    expect(screen.getByText('For exhibitor staff')).toBeVisible();
+    expect(screen.getByText('Meetings that you book with exhibitors are in My Schedule.')).toBeVisible();
   });
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { hasEnded } from '@/helpers/time/timeRange';
-import { useAttendance } from '@/hooks/cpd/useAttendance';
+import { useAttendance } from '@/hooks/cpd/useCpdRecords';
 import { useNow } from '@/hooks/device/useDeviceState';
 import { t } from '@/i18n';
 import type { Session } from '@/types/api';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { sumHours } from '@/helpers/cpd/cpdHours';
-import { useCpdRecords } from '@/hooks/cpd/useAttendance';
+import { useCpdRecords } from '@/hooks/cpd/useCpdRecords';
 import { t } from '@/i18n';
 
 import { CpdExportButtons } from './CpdExportButtons';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { sumHours, sumPlannedHours } from '@/helpers/cpd/cpdHours';
 import { useContent } from '@/hooks/content/useContent';
-import { useAttendance } from '@/hooks/cpd/useAttendance';
+import { useAttendance } from '@/hooks/cpd/useCpdRecords';
 import { useNow } from '@/hooks/device/useDeviceState';
 import { useScheduleItems } from '@/hooks/schedule/useScheduleItems';
 import { t } from '@/i18n';

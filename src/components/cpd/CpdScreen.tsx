@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { REQUIRED_HOURS } from '@/helpers/cpd/cpdCycles';
 import { sumHours } from '@/helpers/cpd/cpdHours';
 import { listCycleRows, listEventRows } from '@/helpers/cpd/cpdRows';
-import { useCpdRecords } from '@/hooks/cpd/useAttendance';
+import { useCpdRecords } from '@/hooks/cpd/useCpdRecords';
 import { t } from '@/i18n';
 import { useEvent } from '@/providers/contexts';
 

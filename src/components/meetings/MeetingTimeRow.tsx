@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { joinDetails } from '@/helpers/text/joinDetails';
-import { formatDay, formatTimeRange, formatZoneLabel } from '@/helpers/time/formatTime';
+import { formatDayHeading, formatTimeRange } from '@/helpers/time/formatTime';
 import type { TimeRange } from '@/helpers/time/timeRange';
+import { useNow } from '@/hooks/device/useDeviceState';
 import { useEvent } from '@/providers/contexts';
 
 import { IconTile } from '../ui/IconTile';
@@ -10,11 +11,12 @@ import { ListRow } from '../ui/ListRow';
 
 export function MeetingTimeRow({ timeRange, detail }: { timeRange: TimeRange; detail: string }): ReactNode {
   const event = useEvent();
+  const now = useNow();
   return (
     <ListRow
       leading={<IconTile icon="clock" />}
-      title={`${formatDay(event, timeRange.startsAt)}, ${formatTimeRange(event, timeRange)}`}
-      subtitle={joinDetails(detail, formatZoneLabel(event, timeRange.startsAt))}
+      title={formatTimeRange(event, timeRange)}
+      subtitle={joinDetails(formatDayHeading(event, timeRange.startsAt, now), detail)}
     />
   );
 }

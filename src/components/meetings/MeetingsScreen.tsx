@@ -17,7 +17,7 @@ import { useEvent } from '@/providers/contexts';
 import { BookedSlotRow } from './BookedSlotRow';
 import { EventDayControl } from './EventDayControl';
 import { FreeSlotRow } from './FreeSlotRow';
-import { StaffOnlyNotice } from './StaffOnlyNotice';
+import { StaffOnlyView } from '../leads/StaffOnlyView';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ListFrame } from '../ui/ListFrame';
@@ -28,10 +28,12 @@ import { StatusView } from '../ui/StatusView';
 
 export function MeetingsScreen(): ReactNode {
   const exhibitorId = useOwnExhibitorId();
+  if (!exhibitorId)
+    return <StaffOnlyView screenTitle={t('meetings.title')} message={t('meetings.team.staffOnlyMessage')} />;
   return (
     <>
       <ScreenHeader title={t('meetings.title')} />
-      {exhibitorId ? <SlotList exhibitorId={exhibitorId} /> : <StaffOnlyNotice />}
+      <SlotList exhibitorId={exhibitorId} />
     </>
   );
 }

@@ -11,7 +11,7 @@ import { t } from '@/i18n';
 import { EventDayControl } from './EventDayControl';
 import { MeetingTimeRow } from './MeetingTimeRow';
 import { RequestStatusBanner } from './RequestStatusBanner';
-import { StaffOnlyNotice } from './StaffOnlyNotice';
+import { StaffOnlyView } from '../leads/StaffOnlyView';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/FieldFrame';
@@ -36,10 +36,17 @@ const LENGTH_OPTIONS = [10, 15, 20, 30, 45, 60].map((count) => ({
 
 export function PublishSlotsScreen(): ReactNode {
   const exhibitorId = useOwnExhibitorId();
+  if (!exhibitorId)
+    return (
+      <StaffOnlyView
+        screenTitle={t('meetings.publish.title')}
+        message={t('meetings.team.staffOnlyMessage')}
+      />
+    );
   return (
     <>
       <ScreenHeader title={t('meetings.publish.title')} />
-      {exhibitorId ? <SlotRunForm exhibitorId={exhibitorId} /> : <StaffOnlyNotice />}
+      <SlotRunForm exhibitorId={exhibitorId} />
     </>
   );
 }

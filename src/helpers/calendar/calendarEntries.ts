@@ -9,7 +9,6 @@ export interface CalendarEntry extends TimeRange {
   /** The id of the session or meeting slot. */
   id: string;
   title: string;
-  description: string;
   /** Room or booth. */
   location: string;
   status: Session['status'];
@@ -19,7 +18,7 @@ export function createSessionEntry(session: Session): CalendarEntry {
   return { ...session, location: session.room };
 }
 
-export function createItemEntry(item: ScheduleItem, description = ''): CalendarEntry {
+export function createItemEntry(item: ScheduleItem): CalendarEntry {
   const title = isMeeting(item) ? t('calendar.meetingTitle', { name: item.title }) : item.title;
-  return { ...item, id: getItemKey(item), title, description };
+  return { ...item, id: getItemKey(item), title };
 }

@@ -17,7 +17,7 @@ export function formatCalendar(event: Event, entries: CalendarEntry[]): string {
 }
 
 function toEventAttributes(event: Event, entry: CalendarEntry): EventAttributes {
-  const { id, title, description, location, startsAt, endsAt } = entry;
+  const { id, title, location, startsAt, endsAt } = entry;
   const isCancelled = entry.status === 'cancelled';
   return {
     uid: `${id}@cuspid`,
@@ -27,7 +27,8 @@ function toEventAttributes(event: Event, entry: CalendarEntry): EventAttributes 
     end: Date.parse(endsAt),
     // Some calendars show an entry without its status.
     title: normaliseLineBreaks(isCancelled ? t('calendar.cancelledTitle', { title }) : title),
-    description: normaliseLineBreaks([description, event.name].filter(Boolean).join('\n\n')),
+    // Not the session's description: the library folds a line in quadratic time, which takes seconds on Hermes.
+    description: normaliseLineBreaks(event.name),
     location: normaliseLineBreaks([location, event.venueName].filter(Boolean).join(', ')),
     status: isCancelled ? 'CANCELLED' : 'CONFIRMED',
   };

@@ -3,8 +3,9 @@ import { t } from '@/i18n';
 import type { Schemas } from '@/types/api';
 
 import { getLengthMinutes } from './slots';
-import { getOffsetMinutes, parseDate, type TimeZone } from '../time/eventTime';
+import type { TimeZone } from '../time/eventTime';
 import { hasStarted, type TimeRange } from '../time/timeRange';
+import { toInstant } from '../time/toInstant';
 
 export type SlotRun = Schemas['MeetingSlotRunRequest'];
 
@@ -21,8 +22,8 @@ export function createSlotRun(
   { date, startMinute, endMinute, lengthMinutes }: SlotRunValues,
 ): SlotRun {
   return {
-    startsAt: toInstant(zone, date, startMinute),
-    endsAt: toInstant(zone, date, endMinute),
+    startsAt: toInstant(zone, date, startMinute).toISOString(),
+    endsAt: toInstant(zone, date, endMinute).toISOString(),
     lengthMinutes,
   };
 }
@@ -44,11 +45,4 @@ export function findRunError(run: SlotRun, now: Date): string | undefined {
   if (runMinutes <= 0) return t('meetings.publish.endBeforeStart');
   if (runMinutes < run.lengthMinutes) return t('meetings.publish.tooShort');
   return listRunPeriods(run, now).length === 0 ? t('meetings.publish.inPast') : undefined;
-}
-
-function toInstant(zone: TimeZone, date: string, minuteOfDay: number): string {
-  const wallClockMs = parseDate(date).valueOf() + minuteOfDay * MS_PER_MINUTE;
-  // Read as UTC, the wall-clock time is hours late and can fall after a daylight saving change.
-  const estimateMs = wallClockMs - getOffsetMinutes(zone, wallClockMs) * MS_PER_MINUTE;
-  return new Date(wallClockMs - getOffsetMinutes(zone, estimateMs) * MS_PER_MINUTE).toISOString();
 }

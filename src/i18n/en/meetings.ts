@@ -51,7 +51,6 @@ export const meetings = {
     justBooked: 'Someone has just booked that time, so it wasn’t deleted.',
     emptyTitle: 'No meetings on this day',
     emptyMessage: 'Publish the times you’re free, and attendees can book them from your exhibitor page.',
-    staffOnlyTitle: 'For exhibitor staff',
     staffOnlyMessage: 'Meetings that you book with exhibitors are in My Schedule.',
   },
   publish: {
