@@ -13,13 +13,13 @@ import { KioskStatus } from './KioskStatus';
 import { SessionPromptPanel } from './SessionPromptPanel';
 import { VerdictPanel } from './VerdictPanel';
 import { Scanner } from '../scanner/Scanner';
-import { ScannerButton } from '../scanner/ScannerButton';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 
-/** A native header does not limit a custom title to the space between its back and torch buttons. */
-const HEADER_BUTTONS_WIDTH = 144;
+/** A native header does not limit a custom title to the space between its buttons. */
+const HEADER_BUTTONS_WIDTH = 176;
 
 export function KioskScreen(): ReactNode {
   return (
@@ -42,12 +42,16 @@ function KioskScanner(): ReactNode {
       onScan={handleScan}
       isPaused={prompt !== null}
       status={<KioskStatus session={session} />}
-      actions={
-        <ScannerButton
-          icon="personSearch"
-          label={t('kiosk.search.title')}
-          onPress={() => router.navigate('/kiosk/search')}
-        />
+      hidesCodeEntry={Boolean(verdict ?? prompt)}
+      headerAction={
+        !prompt && (
+          <IconButton
+            icon="personSearch"
+            color="onDark"
+            label={t('kiosk.search.title')}
+            onPress={() => router.navigate('/kiosk/search')}
+          />
+        )
       }
       panel={
         verdict ? (

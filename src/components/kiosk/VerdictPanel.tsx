@@ -72,7 +72,7 @@ export function VerdictPanel({ verdict, onPress }: { verdict: Verdict; onPress: 
         {verdict.status === 'checkedIn' ? (
           <AttendeeSummary verdict={verdict} />
         ) : (
-          <AppText className="text-center" style={{ color: foreground }}>
+          <AppText className="max-w-72 text-center" style={{ color: foreground }}>
             {t(`kiosk.verdict.${verdict.status}.message`)}
           </AppText>
         )}

@@ -10,17 +10,19 @@ import { useServices } from '@/hooks/device/useServices';
 import { useCameraPermission } from '@/hooks/scanner/useCameraPermission';
 import { useExpiringState } from '@/hooks/scanner/useExpiringState';
 import { t } from '@/i18n';
+import { DARK_PALETTE } from '@/tokens/colors';
 
 import { CameraNotice } from './CameraNotice';
+import { CodeEntryButton } from './CodeEntryButton';
 import { CodeEntrySheet } from './CodeEntrySheet';
 import { QrCamera } from './QrCamera';
-import { ScannerButton } from './ScannerButton';
 import { ScannerHeader } from './ScannerHeader';
 import { Viewfinder, Vignette } from './Viewfinder';
 import { IconButton } from '../ui/IconButton';
 import { NoticeBar } from '../ui/NoticeBar';
 
 const MISMATCH_DURATION_MS = 3 * MS_PER_SECOND;
+const BACKGROUND_STYLE = { backgroundColor: DARK_PALETTE.border };
 
 interface ScannerProps {
   title: string | ReactElement;
@@ -31,8 +33,9 @@ interface ScannerProps {
   isPaused?: boolean;
   /** Shown between the header and the viewfinder. */
   status?: ReactNode;
-  /** `ScannerButton`s beside the one for manual entry. */
-  actions?: ReactNode;
+  /** An `IconButton` beside the torch. */
+  headerAction?: ReactNode;
+  hidesCodeEntry?: boolean;
   /** A `ScannerPanel`. It covers the bottom of the screen and stays above the keyboard. */
   panel?: ReactNode;
 }
@@ -44,7 +47,8 @@ export function Scanner({
   onScan,
   isPaused = false,
   status,
-  actions,
+  headerAction,
+  hidesCodeEntry = false,
   panel,
 }: ScannerProps): ReactNode {
   const { playHaptic, openSystemSettings, crashReporter } = useServices();
@@ -69,7 +73,7 @@ export function Scanner({
     onScan({ kind: 'code', value: code });
   }
 
-  const torchButton = (
+  const torchButton = cameraStatus === 'granted' && (
     <IconButton
       icon={isTorchOn ? 'torchOn' : 'torch'}
       color="onDark"
@@ -77,10 +81,18 @@ export function Scanner({
       onPress={() => setIsTorchOn(!isTorchOn)}
     />
   );
+  const headerButtons = headerAction ? (
+    <View className="flex-row">
+      {torchButton}
+      {headerAction}
+    </View>
+  ) : (
+    torchButton
+  );
 
   return (
-    <View className="flex-1 bg-slate-900">
-      <ScannerHeader title={title} trailing={cameraStatus === 'granted' ? torchButton : null} />
+    <View className="flex-1" style={BACKGROUND_STYLE}>
+      <ScannerHeader title={title} trailing={headerButtons} />
       {cameraStatus === 'granted' && isActive && (
         <QrCamera
           isPaused={isPaused || isCodeEntryOpen}
@@ -119,13 +131,8 @@ export function Scanner({
             action={{ label: t('common.retry'), onPress: () => setHasCameraError(false) }}
           />
         )}
-        <View className="mt-6 max-w-full flex-row flex-wrap justify-center gap-2">
-          <ScannerButton
-            icon="keyboard"
-            label={t('scanner.enterCode')}
-            onPress={() => setIsCodeEntryOpen(true)}
-          />
-          {actions}
+        <View className="mt-6 min-h-11 max-w-full">
+          {!hidesCodeEntry && <CodeEntryButton onPress={() => setIsCodeEntryOpen(true)} />}
         </View>
         <View className="grow-[3]" />
       </ScrollView>

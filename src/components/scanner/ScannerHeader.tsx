@@ -22,7 +22,7 @@ export function ScannerHeader({ title, trailing }: ScannerHeaderProps): ReactNod
       headerStyle: { backgroundColor: 'transparent' },
       headerTintColor: DARK_PALETTE.onDark,
       headerTitle: typeof title === 'string' ? title : () => title,
-      headerRight: () => trailing,
+      headerRight: trailing ? () => trailing : undefined,
     });
     return () =>
       navigation.setOptions({

@@ -9,9 +9,13 @@ const MAX_HEIGHT_FRACTION = 0.28;
 const CORNER_PATH = 'M1 22V10a9 9 0 0 1 9-9h12';
 const CORNER_ANGLES = [0, 90, 180, 270];
 
-export function Viewfinder(): ReactNode {
+function useViewfinderSize(): number {
   const { width, height } = useWindowDimensions();
-  const size = Math.min(width * MAX_WIDTH_FRACTION, height * MAX_HEIGHT_FRACTION);
+  return Math.min(width * MAX_WIDTH_FRACTION, height * MAX_HEIGHT_FRACTION);
+}
+
+export function Viewfinder(): ReactNode {
+  const size = useViewfinderSize();
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">
@@ -35,17 +39,18 @@ export function Viewfinder(): ReactNode {
 /** Darkens the camera preview around the viewfinder, so that white controls are legible in a bright hall. */
 export function Vignette(): ReactNode {
   const gradientId = useId();
+  const radius = useViewfinderSize();
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+      <Svg width="100%" height="100%">
         <Defs>
-          <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" cx={50} cy={38} r={42}>
-            <Stop offset="0.3" stopColor={DARK_PALETTE.background} stopOpacity={0.2} />
-            <Stop offset="0.6" stopColor={DARK_PALETTE.background} stopOpacity={0.6} />
-            <Stop offset="1" stopColor={DARK_PALETTE.background} stopOpacity={0.75} />
+          <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" cx="50%" cy="37%" r={radius}>
+            <Stop offset="0.35" stopColor={DARK_PALETTE.background} stopOpacity={0.25} />
+            <Stop offset="0.75" stopColor={DARK_PALETTE.background} stopOpacity={0.58} />
+            <Stop offset="1" stopColor={DARK_PALETTE.background} stopOpacity={0.66} />
           </RadialGradient>
         </Defs>
-        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

@@ -16,5 +16,6 @@ export function searchNames(index: SearchIndex<RosterEntry>, query: string): Ros
   if (phrase === '') return [];
   const wordStart = ` ${phrase}`;
   const wordStartMatches = index.filter(({ text }) => text.includes(wordStart)).map(({ item }) => item);
-  return [...new Set([...wordStartMatches, ...searchItems(index, phrase)])];
+  const remainingIndex = index.filter(({ text }) => !text.includes(wordStart));
+  return wordStartMatches.concat(searchItems(remainingIndex, phrase));
 }

@@ -18,7 +18,7 @@ export const checkIn = {
   registrationReason: 'Register, then check yourself in and skip the queue.',
   welcome: 'Welcome to',
   codeTitle: 'With the venue code',
-  codeHint: 'It’s on the signs at the entrance. Works without Wi-Fi.',
+  codeHint: 'It’s on the signs at the entrance. Works offline too.',
   scanCode: 'Scan the venue code',
   locationTitle: 'With your location',
   locationHint: 'Works within {{distance}} of the venue. We don’t keep your location.',

@@ -19,7 +19,7 @@ export const scanner = {
   },
   venue: {
     cameraReason: 'Cuspid needs the camera to read the venue’s check-in code. It takes no photos.',
-    mismatch: 'That QR code isn’t the venue’s check-in code.',
+    mismatch: 'That QR code isn’t the venue code.',
     codeTitle: 'Enter the venue code',
     codeHint: 'It’s printed under the QR code on the check-in sign.',
   },
