@@ -53,6 +53,8 @@ test('an offline kiosk reads a badge through the camera, and uploads the check-i
   staffPhone,
 }) => {
   await setCameraImage(await captureBadgeQrCode(attendee.phone));
+  // The roster is downloaded in the background.
+  await staffPhone.waitForFunction(() => JSON.stringify(localStorage).includes('Priya Raman'));
   await setOffline(staffPhone, true);
 
   await pressButton(staffPhone, /^Kiosk check-in/);

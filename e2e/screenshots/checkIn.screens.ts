@@ -15,8 +15,19 @@ import {
 import { captureBadgeQrCode, enterShortCode, SYDNEY_VENUE_CODE } from '../support/doorActions';
 import { FAKE_CAMERA_LAUNCH_OPTIONS, setCameraImage } from '../support/fakeCamera';
 import { test } from '../support/fixtures';
+import type { Mailbox } from '../support/Mailbox';
 
 test.use({ launchOptions: FAKE_CAMERA_LAUNCH_OPTIONS });
+
+/** The camera sees a blank frame. */
+async function openKiosk(phone: Page, mailbox: Mailbox): Promise<void> {
+  await phone.clock.install();
+  await phone.reload();
+  await setCameraImage(Buffer.alloc(0));
+  await signInOnPhone(phone, mailbox, TEST_LOGINS.kiosk);
+  await openEvent(phone);
+  await pressButton(phone, /^Kiosk check-in/);
+}
 
 /** Pauses the page's clock, because a verdict clears after a few seconds. */
 async function captureVerdict(phone: Page, code: string, name: string): Promise<void> {
@@ -81,12 +92,7 @@ test('kiosk', async ({ openPhone, mailbox, signInToApi, dataEnvironment }) => {
     LONG_TITLE,
   ]);
   const phone = await openPhone({ permissions: ['camera'] });
-  await phone.clock.install();
-  await phone.reload();
-  await setCameraImage(Buffer.alloc(0));
-  await signInOnPhone(phone, mailbox, TEST_LOGINS.kiosk);
-  await openEvent(phone);
-  await pressButton(phone, /^Kiosk check-in/);
+  await openKiosk(phone, mailbox);
   await captureScreen(phone, 'kiosk/01-ready');
   await captureVerdict(phone, priya.badgeCode, 'kiosk/02-green');
   await enterShortCode(phone, wilhelmina.badgeCode);
@@ -119,12 +125,7 @@ test('kiosk session prompt', async ({ openPhone, mailbox, signInToApi }) => {
   const sessions = await (await signInToApi('priya@example.com')).listContent('sydney', 'sessions');
   const session = sessions.find(({ startsAt }) => Date.parse(startsAt) > Date.now())!;
   const phone = await openPhone({ permissions: ['camera'] });
-  await phone.clock.install();
-  await phone.reload();
-  await setCameraImage(Buffer.alloc(0));
-  await signInOnPhone(phone, mailbox, TEST_LOGINS.kiosk);
-  await openEvent(phone);
-  await pressButton(phone, /^Kiosk check-in/);
+  await openKiosk(phone, mailbox);
   await pressButton(phone, 'Main entrance. Change door');
   await getVisibleText(phone, session.title).first().click();
   await phone.clock.fastForward(Date.parse(session.endsAt) - 10 * 60_000 - Date.now());

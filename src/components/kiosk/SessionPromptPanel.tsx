@@ -19,7 +19,7 @@ import { RowGroup } from '../ui/RowGroup';
 export function SessionPromptPanel({ prompt }: { prompt: SessionPrompt }): ReactNode {
   const event = useEvent();
   const { session, selectSession } = useKioskDoor();
-  const nextSession = findNextSessionInRoom(useContent('sessions').data, prompt.session, useNow());
+  const nextSession = findNextSessionInRoom(event, useContent('sessions').data, prompt.session, useNow());
   useAnnouncement(t('kiosk.prompt.title'));
 
   return (

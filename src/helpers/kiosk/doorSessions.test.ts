@@ -37,7 +37,13 @@ test('findNextSessionInRoom skips sessions in other rooms', () => {
   const otherRoomSession = createSession({ room: 'Theatre B', ...createTimeRange('11:00', '12:00') });
   const nextSession = createSession(createTimeRange('11:30', '12:30'));
 
-  expect(findNextSessionInRoom([session, otherRoomSession, nextSession], session, toDate('10:45'))).toBe(
-    nextSession,
-  );
+  expect(
+    findNextSessionInRoom(event, [session, otherRoomSession, nextSession], session, toDate('10:45')),
+  ).toBe(nextSession);
+});
+
+test('findNextSessionInRoom does not suggest a session on the next day', () => {
+  const nextDaySession = createSession(createTimeRange('09:00', '10:00', '2027-03-19'));
+
+  expect(findNextSessionInRoom(event, [session, nextDaySession], session, toDate('10:45'))).toBeUndefined();
 });

@@ -31,12 +31,19 @@ export function listDoorSessions(sessions: Session[], now: Date): Session[] {
   ];
 }
 
-export function findNextSessionInRoom(sessions: Session[], current: Session, now: Date): Session | undefined {
+/** Considers only the sessions that start today. */
+export function findNextSessionInRoom(
+  zone: TimeZone,
+  sessions: Session[],
+  current: Session,
+  now: Date,
+): Session | undefined {
   return listDoorSessions(sessions, now).find(
     (session) =>
       session.id !== current.id &&
       session.room === current.room &&
       Date.parse(session.startsAt) >= Date.parse(current.startsAt) &&
+      getLocalDate(zone, session.startsAt) === getLocalDate(zone, now) &&
       !hasEnded(session, now),
   );
 }
