@@ -18,6 +18,9 @@ test('notices', async ({ attendee: { phone, session, otherSessions }, importSess
   await importSessionChange(session.title, { title: LONG_TITLE, room: LONG_NAME });
   await getVisibleText(phone, 'Session moved').waitFor();
   await captureScreen(phone, 'updates/03-long');
+  await pressButton(phone, 'Settings');
+  await phone.getByRole('button', { name: 'Sign out' }).press('Enter');
+  await captureScreen(phone, 'updates/03-long-below-sheet');
 });
 
 test('dev panel', async ({ attendee: { phone } }) => {
@@ -40,6 +43,4 @@ test('recovery screen', async ({ attendee: { phone, session }, importSessionChan
   await importSessionChange(session.title, { room: 'Room 204' });
   await getVisibleText(phone, 'Something went wrong').waitFor();
   await captureScreen(phone, 'updates/06-recovery');
-  await pressButton(phone, 'Try again');
-  await captureScreen(phone, 'updates/07-recovered');
 });

@@ -15,13 +15,29 @@ import { ScheduleNoticeCard } from '../updates/ScheduleNoticeCard';
 const TOAST_DURATION_MS = 4 * MS_PER_SECOND;
 const ACTION_TOAST_DURATION_MS = 8 * MS_PER_SECOND;
 
-/** Floats above the tab bar or footer of every screen. */
-export function NoticeLayer(): ReactNode {
+/** These stay until dismissed, so they render below sheets, whose buttons they would cover. */
+export function PersistentNotices(): ReactNode {
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-4 bottom-20 gap-2">
+    <NoticeLayer>
       <ScheduleChangeNotice />
       <RejectionNotice />
+    </NoticeLayer>
+  );
+}
+
+export function TransientNotices(): ReactNode {
+  return (
+    <NoticeLayer>
       <ToastNotice />
+    </NoticeLayer>
+  );
+}
+
+/** Floats above the tab bar or footer of every screen. */
+function NoticeLayer({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View pointerEvents="box-none" className="absolute inset-x-4 bottom-20 gap-2">
+      {children}
       <BottomInset />
     </View>
   );

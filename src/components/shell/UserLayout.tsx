@@ -9,7 +9,7 @@ import { useStackOptions } from '@/hooks/ui/useStackOptions';
 import { EventContext, UserScopeContext } from '@/providers/contexts';
 
 import { BackgroundTasks } from './BackgroundTasks';
-import { NoticeLayer } from './NoticeLayer';
+import { PersistentNotices, TransientNotices } from './NoticeLayer';
 
 export function UserLayout(): ReactNode {
   const authState = useAuthState();
@@ -34,8 +34,9 @@ function UserStack(): ReactNode {
         <Stack screenOptions={stackOptions}>
           <Stack.Screen name="(event)" options={{ headerShown: false }} />
         </Stack>
+        <PersistentNotices />
       </BottomSheetModalProvider>
-      <NoticeLayer />
+      <TransientNotices />
     </EventContext>
   );
 }

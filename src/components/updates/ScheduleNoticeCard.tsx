@@ -26,47 +26,46 @@ const APPEARANCES: Record<ScheduleChange['kind'], { icon: IconName; tone: keyof 
 };
 
 export function ScheduleNoticeCard({ notice }: { notice: ScheduleNotice }): ReactNode {
-  const { change, heading, details, previousDetails, remainingCount } = notice;
+  const { change, heading, time, previousDetails, remainingCount } = notice;
+  const { title, location } = change.item;
   const { icon, tone } = APPEARANCES[change.kind];
   const isLargeText = useIsLargeText();
-  const summary = [heading, change.item.title, details, previousDetails].filter(Boolean).join('. ');
+  const summary = [heading, title, time, location, previousDetails].filter(Boolean).join('. ');
   useAnnouncement(summary);
 
   return (
     <Animated.View entering={FadeInDown}>
       <View className={twJoin('rounded-xl border bg-card shadow-lg', BORDER_CLASSES[tone])}>
-        <View className="flex-row items-start">
-          <Touchable
-            aria-label={summary}
-            onPress={notice.openNotice}
-            className="flex-1 flex-row gap-3 py-3 pl-3"
-          >
-            {!isLargeText && <IconTile icon={icon} tone={tone} />}
-            <View className="flex-1 gap-0.5">
-              <AppText variant="label" color={tone} className="font-semibold">
-                {heading}
+        <Touchable aria-label={summary} onPress={notice.openNotice} className="flex-row gap-3 p-3">
+          {!isLargeText && <IconTile icon={icon} tone={tone} />}
+          <View className="flex-1 gap-0.5">
+            <AppText variant="label" color={tone} className="pr-8 font-semibold">
+              {heading}
+            </AppText>
+            <AppText variant="strong" numberOfLines={isLargeText ? 1 : 2}>
+              {title}
+            </AppText>
+            <AppText variant="detail">{time}</AppText>
+            {location !== '' && (
+              <AppText variant="detail" numberOfLines={2}>
+                {location}
               </AppText>
-              <AppText variant="strong" numberOfLines={isLargeText ? 1 : 2}>
-                {change.item.title}
+            )}
+            {previousDetails && !isLargeText && (
+              <AppText variant="detail" color="secondary" numberOfLines={2}>
+                {previousDetails}
               </AppText>
-              <AppText variant="detail" numberOfLines={4}>
-                {details}
-              </AppText>
-              {previousDetails && !isLargeText && (
-                <AppText variant="detail" color="secondary" numberOfLines={2}>
-                  {previousDetails}
-                </AppText>
-              )}
-            </View>
-          </Touchable>
-          <IconButton
-            icon="close"
-            size={20}
-            color="secondary"
-            label={t('updates.dismiss')}
-            onPress={notice.dismissNotice}
-          />
-        </View>
+            )}
+          </View>
+        </Touchable>
+        <IconButton
+          icon="close"
+          size={20}
+          color="secondary"
+          label={t('updates.dismiss')}
+          onPress={notice.dismissNotice}
+          className="absolute right-0 top-0"
+        />
         {remainingCount > 0 && (
           <View className="flex-row items-center border-t border-border pl-3">
             <AppText variant="label" color="secondary" className="flex-1">

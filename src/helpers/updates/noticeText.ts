@@ -8,8 +8,8 @@ import { formatDay, formatTimeRange, formatZoneLabel } from '../time/formatTime'
 
 export interface NoticeText {
   heading: string;
-  /** The item's time and location. */
-  details: string;
+  /** Includes the day, unless every version of the item is today. */
+  time: string;
   /** For a move, the former values of the details that changed. */
   previousDetails: string | null;
 }
@@ -21,21 +21,17 @@ export function formatNotice(change: ScheduleChange, event: Event, now: Date): N
     ({ startsAt }) => getLocalDate(event, startsAt) !== today,
   );
 
-  function listDetails(version: ScheduleItem): string[] {
-    const time = [formatTimeRange(event, version), formatZoneLabel(event, version.startsAt)];
-    return [
-      showsDay ? formatDay(event, version.startsAt) : '',
-      time.filter(Boolean).join(' '),
-      version.location,
-    ];
+  function listTimeDetails(version: ScheduleItem): string[] {
+    const range = [formatTimeRange(event, version), formatZoneLabel(event, version.startsAt)];
+    return [showsDay ? formatDay(event, version.startsAt) : '', range.filter(Boolean).join(' ')];
   }
 
-  const details = listDetails(item);
-  const replacedDetails =
-    previousItem && joinDetails(...listDetails(previousItem).filter((detail) => !details.includes(detail)));
+  const details = [...listTimeDetails(item), item.location];
+  const previousDetails = previousItem ? [...listTimeDetails(previousItem), previousItem.location] : [];
+  const replacedDetails = joinDetails(...previousDetails.filter((detail) => !details.includes(detail)));
   return {
     heading: formatHeading(change),
-    details: previousItem ? t('updates.now', { details: joinDetails(...details) }) : joinDetails(...details),
+    time: joinDetails(...listTimeDetails(item)),
     previousDetails: replacedDetails ? t('updates.was', { details: replacedDetails }) : null,
   };
 }

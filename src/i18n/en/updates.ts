@@ -8,7 +8,6 @@ export const updates = {
     reinstated: '{{subject}} back on',
     booked: '{{subject}} booked',
   },
-  now: 'Now {{details}}',
   was: 'Was {{details}}',
   booth: 'Booth {{number}}',
   dismiss: 'Dismiss this change',

@@ -18,6 +18,8 @@ jest.mock('@sentry/react-native', () => {
     setUser: jest.fn(),
     setContext: jest.fn(),
   };
+  // The SDK starts timers when it is imported. Fake ones end with the test file.
+  jest.useFakeTimers({ advanceTimers: true });
   return jest.requireActual('@sentry/react-native');
 });
 
