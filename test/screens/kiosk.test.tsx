@@ -410,7 +410,7 @@ describe('roster', () => {
     ]);
   });
 
-  test('is fetched once a day while the kiosk is closed', async () => {
+  test('is downloaded whole once a day while the kiosk is closed', async () => {
     const app = new KioskApp();
     await app.launchSignedIn();
 
@@ -418,7 +418,7 @@ describe('roster', () => {
     await app.setSydneyTime('07:00', '2027-03-19');
     await app.restartApp();
 
-    expect(app.listRequests('/roster')).toHaveLength(2);
+    expect(app.listRequests('/roster').map(({ query }) => query)).toEqual([{}, {}]);
   });
 
   test('gains a new registration within a minute while the kiosk is open', async () => {

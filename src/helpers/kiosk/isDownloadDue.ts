@@ -9,9 +9,9 @@ import { getLocalDate } from '../time/eventTime';
 const ACCESS_PERIOD_MS = 24 * 60 * MS_PER_MINUTE;
 
 /** A roster is due once per date in the event's zone, so that the morning of the show gets a fresh one. */
-export function isDownloadDue(event: Event, { fetchedAt }: Roster, now: Date): boolean {
+export function isDownloadDue(event: Event, { downloadedAt }: Roster, now: Date): boolean {
   const hasExpired = getEventPhase(event, new Date(now.getTime() - ACCESS_PERIOD_MS)) === 'ended';
   // The server's 403 deletes an expired roster. The phone's clock alone must not.
-  if (hasExpired) return fetchedAt > 0;
-  return getLocalDate(event, fetchedAt) !== getLocalDate(event, now);
+  if (hasExpired) return downloadedAt > 0;
+  return getLocalDate(event, downloadedAt) !== getLocalDate(event, now);
 }

@@ -28,12 +28,15 @@ export interface Roster {
   admissions: Admission[];
   /** Epoch milliseconds on the phone's clock; 0 before the first download. */
   fetchedAt: number;
+  /** Like `fetchedAt`, for the last fetch of every entry. */
+  downloadedAt: number;
 }
 
 /** The stored form of a change to the roster. Every later release must be able to read it. */
 export interface RosterUpdate {
   entries?: RosterEntry[];
   fetchedAt?: number;
+  downloadedAt?: number;
   admission?: Admission;
 }
 
@@ -44,6 +47,7 @@ export const EMPTY_ROSTER: Roster = {
   latestChangeTime: 0,
   admissions: [],
   fetchedAt: 0,
+  downloadedAt: 0,
 };
 
 export function hashBadgeToken(badgeToken: string): string {
@@ -56,6 +60,7 @@ export function applyRosterUpdates(roster: Roster, updates: RosterUpdate[]): Ros
     ...(entries.length > 0 ? mergeEntries(roster, entries) : roster),
     admissions: [...roster.admissions, ...updates.flatMap(({ admission }) => admission ?? [])],
     fetchedAt: updates.findLast(({ fetchedAt }) => fetchedAt)?.fetchedAt ?? roster.fetchedAt,
+    downloadedAt: updates.findLast(({ downloadedAt }) => downloadedAt)?.downloadedAt ?? roster.downloadedAt,
   };
 }
 

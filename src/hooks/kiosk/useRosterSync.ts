@@ -23,11 +23,11 @@ export function useRosterSync(): void {
     rosters.deleteRostersExcept(eventIds);
     if (!isOnline) return;
     for (const event of events) {
-      if (eventIds.includes(event.id)) void refreshIfDue(rosters.getCache(event.id), event, now);
+      if (eventIds.includes(event.id)) void downloadIfDue(rosters.getCache(event.id), event, now);
     }
   }, [events, isOnline, now, roles, rosters]);
 }
 
-async function refreshIfDue(cache: RosterCache, event: Event, now: Date): Promise<void> {
-  if (isDownloadDue(event, await cache.loadRoster(), now)) await cache.refreshRoster();
+async function downloadIfDue(cache: RosterCache, event: Event, now: Date): Promise<void> {
+  if (isDownloadDue(event, await cache.loadRoster(), now)) await cache.downloadRoster();
 }

@@ -24,7 +24,7 @@ function openCache() {
   return new RosterCache({ file, fetchEntries, onUnexpectedError: device.crashReporter.reportError });
 }
 
-async function downloadEntries(cache: RosterCache, ...entries: RosterEntry[]) {
+async function refreshWithEntries(cache: RosterCache, ...entries: RosterEntry[]) {
   fetchEntries.mockResolvedValueOnce(entries);
   await cache.refreshRoster();
   return cache;
@@ -40,10 +40,10 @@ function truncateFile() {
 }
 
 test('a refresh does not rewrite the file', async () => {
-  const cache = await downloadEntries(openCache(), liam);
+  const cache = await refreshWithEntries(openCache(), liam);
   const writeFile = jest.spyOn(device.files, 'writeFile');
 
-  await downloadEntries(cache, hanh);
+  await refreshWithEntries(cache, hanh);
 
   expect(writeFile).not.toHaveBeenCalled();
   expect(await listStoredNames()).toEqual(['Liam', 'Hanh']);
@@ -59,29 +59,35 @@ test('concurrent refreshes send one request', async () => {
 });
 
 test('an interrupted append loses only its own update', async () => {
-  await downloadEntries(await downloadEntries(openCache(), liam), hanh);
+  await refreshWithEntries(await refreshWithEntries(openCache(), liam), hanh);
   truncateFile();
 
-  await downloadEntries(openCache(), amir);
+  await refreshWithEntries(openCache(), amir);
 
   expect(await listStoredNames()).toEqual(['Liam', 'Amir']);
 });
 
 test('an update that could not be written is stored with the next one', async () => {
-  const cache = await downloadEntries(openCache(), liam);
+  const cache = await refreshWithEntries(openCache(), liam);
   device.storage.isFull = true;
-  await downloadEntries(cache, hanh);
+  await refreshWithEntries(cache, hanh);
   device.storage.isFull = false;
 
-  await downloadEntries(cache, amir);
+  await refreshWithEntries(cache, amir);
 
   expect(await listStoredNames()).toEqual(['Liam', 'Hanh', 'Amir']);
 });
 
 test('the name of a deleted account is erased from the file', async () => {
-  const cache = await downloadEntries(openCache(), liam, hanh);
+  const cache = await refreshWithEntries(openCache(), liam, hanh);
 
-  await downloadEntries(cache, { ...liam, status: 'cancelled', name: '', company: '', badgeTokenHash: '' });
+  await refreshWithEntries(cache, {
+    ...liam,
+    status: 'cancelled',
+    name: '',
+    company: '',
+    badgeTokenHash: '',
+  });
 
   expect([...device.storage.entries.values()]).toEqual([expect.not.stringContaining('Liam')]);
 });
@@ -95,7 +101,7 @@ test.each([
     ['Liam'],
   ],
 ])('%s the roster', async (_, error, expectedNames) => {
-  const cache = await downloadEntries(openCache(), liam);
+  const cache = await refreshWithEntries(openCache(), liam);
   fetchEntries.mockRejectedValueOnce(error);
 
   await cache.refreshRoster();
@@ -114,4 +120,50 @@ test('a closed cache writes nothing', async () => {
   });
 
   expect(device.storage.entries.size).toBe(0);
+});
+
+describe('downloadRoster', () => {
+  test('removes the entries that the server no longer has', async () => {
+    const cache = await refreshWithEntries(openCache(), liam, hanh);
+    fetchEntries.mockResolvedValueOnce([hanh]);
+
+    await cache.downloadRoster();
+
+    expect(fetchEntries).toHaveBeenLastCalledWith(null);
+    expect(await listStoredNames()).toEqual(['Hanh']);
+  });
+
+  test('keeps this phone’s admissions', async () => {
+    const cache = await refreshWithEntries(openCache(), liam);
+    const admission = {
+      registrationId: liam.registrationId,
+      sessionId: 'session-1',
+      occurredAt: liam.updatedAt,
+    };
+    await cache.addAdmission(admission);
+    fetchEntries.mockResolvedValueOnce([liam]);
+
+    await cache.downloadRoster();
+
+    expect((await openCache().loadRoster()).admissions).toEqual([admission]);
+  });
+
+  test('does not delay a refresh', async () => {
+    const cache = await refreshWithEntries(openCache(), liam);
+    fetchEntries.mockReturnValueOnce(new Promise(() => {}));
+    void cache.downloadRoster();
+
+    await refreshWithEntries(cache, hanh);
+
+    expect(await listStoredNames()).toEqual(['Liam', 'Hanh']);
+  });
+
+  test('does not restore a roster that was deleted during the request', async () => {
+    const cache = await refreshWithEntries(openCache(), liam);
+    fetchEntries.mockResolvedValueOnce([liam]);
+
+    await Promise.all([cache.downloadRoster(), cache.deleteRoster()]);
+
+    expect(await listStoredNames()).toEqual([]);
+  });
 });

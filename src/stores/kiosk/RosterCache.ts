@@ -15,6 +15,8 @@ import {
 
 import type { RosterFile } from './RosterFile';
 
+type FetchKind = 'all' | 'changes';
+
 interface RosterState {
   roster: Roster;
   hasFetchFailed: boolean;
@@ -32,7 +34,8 @@ export class RosterCache {
 
   private readonly runSerially = createSerialExecutor();
   private readonly initialRead: Promise<void>;
-  private activeRefresh: Promise<void> | null = null;
+  private readonly activeFetches = new Map<FetchKind, Promise<void>>();
+  private deletionCount = 0;
   private isClosed = false;
 
   constructor(private readonly options: RosterCacheOptions) {
@@ -47,12 +50,16 @@ export class RosterCache {
     return this.store.getState().roster;
   }
 
-  /** Fetches the changed entries, or joins the fetch in progress. Never rejects. */
-  refreshRoster(): Promise<void> {
-    this.activeRefresh ??= this.fetchChanges()
-      .catch((error) => this.handleFetchError(error))
-      .finally(() => (this.activeRefresh = null));
-    return this.activeRefresh;
+  /** Replaces every entry, so that rows which the server has lost leave the roster too. Never rejects. */
+  downloadRoster(): Promise<void> {
+    return this.runFetch('all', () => this.fetchAllEntries());
+  }
+
+  /** Fetches the changed entries. A slow daily download does not delay it. Never rejects. */
+  async refreshRoster(): Promise<void> {
+    const roster = await this.loadRoster();
+    if (roster.entriesById.size === 0) return this.downloadRoster();
+    return this.runFetch('changes', () => this.fetchChanges(roster));
   }
 
   addAdmission(admission: Admission): Promise<void> {
@@ -60,6 +67,7 @@ export class RosterCache {
   }
 
   deleteRoster(): Promise<void> {
+    this.deletionCount += 1;
     return this.runUnlessClosed(() => {
       this.store.setState({ roster: EMPTY_ROSTER });
       return this.options.file.deleteFile();
@@ -72,14 +80,37 @@ export class RosterCache {
     return this.runSerially(() => Promise.resolve());
   }
 
-  private async fetchChanges(): Promise<void> {
-    const roster = await this.loadRoster();
-    if (this.isClosed) return;
+  /** Joins a fetch of the same `kind` that is in progress. */
+  private runFetch(kind: FetchKind, startFetch: () => Promise<void>): Promise<void> {
+    if (this.isClosed) return Promise.resolve();
+    const activeFetch =
+      this.activeFetches.get(kind) ??
+      startFetch()
+        .then(() => this.store.setState({ hasFetchFailed: false }))
+        .catch((error) => this.handleFetchError(error))
+        .finally(() => this.activeFetches.delete(kind));
+    this.activeFetches.set(kind, activeFetch);
+    return activeFetch;
+  }
+
+  private async fetchAllEntries(): Promise<void> {
+    const initialDeletionCount = this.deletionCount;
+    const entries = await this.options.fetchEntries(null);
+    if (this.deletionCount !== initialDeletionCount) return;
+    const update = { entries, fetchedAt: Date.now(), downloadedAt: Date.now() };
+    await this.runUnlessClosed(() => {
+      const { admissions } = this.store.getState().roster;
+      const roster = applyRosterUpdates({ ...EMPTY_ROSTER, admissions }, [update]);
+      this.store.setState({ roster });
+      return this.options.file.saveRoster(roster);
+    });
+  }
+
+  private async fetchChanges(roster: Roster): Promise<void> {
     const entries = await this.options.fetchEntries(getUpdatedSince(roster));
-    // The roster was deleted during the request, so the changes have no base.
+    // The changes do not apply to a roster that was deleted or replaced during the request.
     if (this.store.getState().roster.entriesById !== roster.entriesById) return;
     await this.applyUpdate({ entries: filterChangedEntries(roster, entries), fetchedAt: Date.now() });
-    this.store.setState({ hasFetchFailed: false });
   }
 
   private async handleFetchError(error: unknown): Promise<void> {

@@ -35,30 +35,36 @@ export class RosterFile {
   }
 
   /** `roster` is the result of `update`. It is written whole when an append is not enough. */
-  async saveUpdate(update: RosterUpdate, roster: Roster): Promise<void> {
-    const { files, crashReporter } = this.services;
+  saveUpdate(update: RosterUpdate, roster: Roster): Promise<void> {
     // An entry with no name is a deleted account, whose details must not stay in an earlier line.
     const erasesDetails = update.entries?.some(({ name }) => name === '');
-    try {
-      if (this.isComplete && !erasesDetails)
-        await files.appendToFile(this.fileName, `\n${JSON.stringify(update)}`);
-      else await files.writeFile(this.fileName, serialiseRoster(roster));
-      this.isComplete = true;
-    } catch (error) {
-      this.isComplete = false;
-      crashReporter.reportError(error);
-    }
+    if (erasesDetails || !this.isComplete) return this.saveRoster(roster);
+    return this.trackWrite(this.services.files.appendToFile(this.fileName, `\n${JSON.stringify(update)}`));
+  }
+
+  saveRoster(roster: Roster): Promise<void> {
+    return this.trackWrite(this.services.files.writeFile(this.fileName, serialiseRoster(roster)));
   }
 
   async deleteFile(): Promise<void> {
     this.isComplete = false;
     await this.services.files.deleteFile(this.fileName).catch(this.services.crashReporter.reportError);
   }
+
+  private async trackWrite(write: Promise<void>): Promise<void> {
+    try {
+      await write;
+      this.isComplete = true;
+    } catch (error) {
+      this.isComplete = false;
+      this.services.crashReporter.reportError(error);
+    }
+  }
 }
 
-function serialiseRoster({ entriesById, fetchedAt, admissions }: Roster): string {
+function serialiseRoster({ entriesById, fetchedAt, downloadedAt, admissions }: Roster): string {
   const updates: RosterUpdate[] = [
-    { entries: [...entriesById.values()], fetchedAt },
+    { entries: [...entriesById.values()], fetchedAt, downloadedAt },
     ...admissions.map((admission) => ({ admission })),
   ];
   return updates.map((update) => JSON.stringify(update)).join('\n');
