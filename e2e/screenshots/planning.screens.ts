@@ -77,6 +77,7 @@ test('meetings', async ({ openHome, signInToApi }) => {
   );
   await otherApi.sendRequest('PUT', `/meeting-slots/${slot!.id}/booking`);
   await pressButton(phone, 'Confirm booking');
+  await getVisibleText(phone, 'Choose another time').waitFor();
   await captureScreen(phone, 'planning/05-book-taken');
   await pressButton(phone, 'Choose another time');
   await phone.getByRole('button', { name: 'Clash' }).first().click();
@@ -98,6 +99,7 @@ test('meetings', async ({ openHome, signInToApi }) => {
   await captureScreen(staffPhone, 'planning/10-publish-invalid-offline');
 
   await phone.goto('/schedule');
+  await getVisibleText(phone, /^Last updated/).waitFor();
   await captureScreen(phone, 'planning/11-schedule');
   await pressButton(phone, /Acacia Imaging/);
   await captureScreen(phone, 'planning/12-meeting');
