@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-const VIEWPORTS = [
+const PHONE_VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 430, height: 880 },
 ];
@@ -13,13 +13,15 @@ export const LONG_TITLE =
   'Interdisciplinary management of the severely worn dentition in medically compromised older adults: from first consultation to ten-year recall and care';
 
 /** Writes screenshots/NAME.SCHEME.WIDTH.png for each colour scheme and width. */
-export async function captureScreen(phone: Page, name: string): Promise<void> {
-  for (const viewport of VIEWPORTS) {
-    await phone.setViewportSize(viewport);
+export async function captureScreen(page: Page, name: string, viewports = PHONE_VIEWPORTS): Promise<void> {
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    // React Native Web misses a colour scheme change that arrives while it is rendering.
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
     for (const colorScheme of COLOR_SCHEMES) {
-      await phone.emulateMedia({ colorScheme });
-      await phone.waitForTimeout(ANIMATION_DURATION_MS);
-      await phone.screenshot({ path: `screenshots/${name}.${colorScheme}.${viewport.width}.png` });
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({ path: `screenshots/${name}.${colorScheme}.${viewport.width}.png` });
     }
   }
 }

@@ -1,4 +1,6 @@
-import { captureScreen } from './captureScreen';
+import type { Route } from '@playwright/test';
+
+import { captureScreen, LONG_NAME, LONG_TITLE } from './captureScreen';
 import {
   fillRegistrationForm,
   getField,
@@ -6,8 +8,9 @@ import {
   pressButton,
   pressTab,
   setOffline,
+  signInOnPhone,
 } from '../support/appActions';
-import { test } from '../support/fixtures';
+import { test } from '../support/programChanges';
 
 test('sign-in, registration and planning', async ({ openPhone, mailbox, signInToApi }) => {
   const api = await signInToApi('other@example.com');
@@ -56,4 +59,48 @@ test('sign-in, registration and planning', async ({ openPhone, mailbox, signInTo
   await captureScreen(phone, 'main/15-settings');
   await pressButton(phone, 'Cancel registration');
   await captureScreen(phone, 'main/16-cancel-registration');
+});
+
+test('loading and failed requests', async ({ openPhone, mailbox }) => {
+  const phone = await openPhone();
+  const stalledRoutes: Route[] = [];
+  await phone.route('**/events/*/sessions', (route) => void stalledRoutes.push(route));
+  await signInOnPhone(phone, mailbox, 'attendee@example.com');
+  await openEvent(phone);
+  await pressTab(phone, 'Program');
+  await captureScreen(phone, 'main/17-program-loading');
+  await phone.route('**/events/*/sessions', (route) => route.abort());
+  await Promise.all(stalledRoutes.map((route) => route.abort()));
+  await captureScreen(phone, 'main/18-program-error');
+  await phone.goto('/events/past');
+  await captureScreen(phone, 'main/19-past-events');
+  await phone.goto('/unknown');
+  await captureScreen(phone, 'main/20-not-found');
+});
+
+test('long content, on a phone in Perth', async ({
+  openPhone,
+  mailbox,
+  signInToApi,
+  importSessionChange,
+}) => {
+  const api = await signInToApi('attendee@example.com');
+  const [session] = await api.listContent('melbourne', 'sessions');
+  await api.createRegistration('melbourne', {
+    firstName: LONG_NAME,
+    lastName: LONG_NAME,
+    company: LONG_NAME,
+  });
+  await importSessionChange(session!.title, { title: LONG_TITLE, room: LONG_NAME });
+  const phone = await openPhone({ timezoneId: 'Australia/Perth' });
+  await signInOnPhone(phone, mailbox, 'attendee@example.com');
+  await openEvent(phone, 'Melbourne Dental Expo');
+  await pressTab(phone, 'Program');
+  await pressButton(phone, `Add ${LONG_TITLE} to My Schedule`);
+  for (const tab of ['Home', 'Program', 'Badge', 'Schedule']) {
+    await pressTab(phone, tab);
+    await captureScreen(phone, `main/21-long-${tab.toLowerCase()}`);
+  }
+  await phone.getByRole('button', { name: LONG_TITLE }).click();
+  await captureScreen(phone, 'main/22-long-session');
 });

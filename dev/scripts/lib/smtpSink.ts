@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export type MailMessage = { recipient: string; subject: string; text: string };
+export type MailMessage = { recipient: string; subject: string; text: string; html: string };
 
 type SmtpSink = { url: string; stop: () => Promise<void> };
 
@@ -15,8 +15,10 @@ export async function startSmtpSink(onMessage: (message: MailMessage) => void): 
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
-        session.envelope.rcptTo.forEach(({ address }) => onMessage({ recipient: address, subject, text }));
+      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+        session.envelope.rcptTo.forEach(({ address }) =>
+          onMessage({ recipient: address, subject, text, html: html || '' }),
+        );
         callback();
       }, callback);
     },
