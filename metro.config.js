@@ -1,4 +1,4 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -6,4 +6,4 @@ if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
   throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL in a release build, got ${apiUrl}`);
 }
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), { input: './global.css', inlineRem: 16 });
+module.exports = withNativeWind(getSentryExpoConfig(__dirname), { input: './global.css', inlineRem: 16 });

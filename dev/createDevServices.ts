@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import type { DeviceServices } from '@/services/deviceServices';
@@ -28,10 +27,10 @@ export function createDevServices(): DevServices {
 }
 
 function getApiUrl(): string {
-  if (Platform.OS !== 'web')
-    return getDefaultApiUrl(Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost');
   // End-to-end tests share one bundle, and give each page the address of its own server.
-  return localStorage.getItem('cuspid.dev.apiUrl') ?? getDefaultApiUrl(location.hostname);
+  const overrideUrl = Platform.OS === 'web' ? localStorage.getItem('cuspid.dev.apiUrl') : null;
+  // On a phone, @expo/metro-runtime defines `location` from the bundle's URL.
+  return overrideUrl ?? getDefaultApiUrl(location.hostname);
 }
 
 function getDefaultApiUrl(bundleHost: string): string {
