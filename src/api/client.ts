@@ -22,7 +22,7 @@ interface ApiClientOptions {
   /** A client has one token for its lifetime, so a request can never be sent as another user. */
   token?: string;
   onUnauthorized?: () => void;
-  onServerTime?: (epochMs: number) => void;
+  onServerTime?: (epochMs: number, requestDurationMs: number) => void;
 }
 
 export function createApiClient({
@@ -40,10 +40,17 @@ export function createApiClient({
     validateStatus: () => true,
   });
 
+  const startTimesByRequest = new WeakMap<AxiosResponse['config'], number>();
+
+  function reportServerTime({ config, headers }: AxiosResponse): void {
+    const serverTime = Date.parse(headers.date);
+    const startTime = startTimesByRequest.get(config);
+    if (startTime && !Number.isNaN(serverTime)) onServerTime?.(serverTime, Date.now() - startTime);
+  }
+
   function checkResponse(response: AxiosResponse): AxiosResponse {
     if (isApiSuccess(response)) {
-      const serverTime = Date.parse(response.headers.date);
-      if (!Number.isNaN(serverTime)) onServerTime?.(serverTime);
+      reportServerTime(response);
       return response;
     }
     const { data: errorBody } = errorBodySchema.safeParse(response.data);
@@ -52,6 +59,10 @@ export function createApiClient({
     throw new ApiError(response.status, errorBody);
   }
 
+  client.interceptors.request.use((config) => {
+    startTimesByRequest.set(config, Date.now());
+    return config;
+  });
   // An AxiosError holds the request's headers and body, so only its message is passed on.
   client.interceptors.response.use(checkResponse, (error: Error) =>
     Promise.reject(new NetworkError(error.message)),
