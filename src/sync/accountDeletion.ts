@@ -1,5 +1,7 @@
 import { deleteAccount } from '@/api/account';
 import { NetworkError } from '@/api/errors';
+import { createCurrentUserQuery } from '@/queries/account/currentUserQuery';
+import { onQuerySuccess } from '@/queries/onQuerySuccess';
 
 import type { AuthController, SignOutReason } from './auth/AuthController';
 import type { UserScope } from './userScope';
@@ -13,8 +15,8 @@ export async function deleteAccountAndSignOut(auth: AuthController, scope: UserS
   } catch (error) {
     // The response may have been lost after the server deleted the account. A 401 then confirms the deletion.
     if (error instanceof NetworkError) {
-      void nextSignOut.then(async (reason) => {
-        if (reason === 'unauthorized') await auth.signOut(scope, 'accountDeleted');
+      void Promise.race([nextSignOut, waitForProfileFetch(scope)]).then(async (outcome) => {
+        if (outcome === 'unauthorized') await auth.signOut(scope, 'accountDeleted');
       });
     }
     throw error;
@@ -28,6 +30,17 @@ function waitForSignOut({ store }: AuthController): Promise<SignOutReason | unde
       if (state.status !== 'signedOut') return;
       unsubscribe();
       resolve(state.reason);
+    });
+  });
+}
+
+/** Once the profile has been fetched again, a 401 has another cause and must not delete the queue. */
+function waitForProfileFetch({ api, queryClient }: UserScope): Promise<'accountExists'> {
+  return new Promise((resolve) => {
+    const unsubscribe = onQuerySuccess(queryClient, createCurrentUserQuery(api).queryKey, ({ isFetched }) => {
+      if (!isFetched) return;
+      unsubscribe();
+      resolve('accountExists');
     });
   });
 }

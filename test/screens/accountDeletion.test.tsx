@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { UNAUTHORIZED_CLOSE_CODE } from '../fakeApi/FakeLiveServer';
 import {
   advanceTime,
   pressButton,
@@ -12,7 +13,6 @@ import {
 import { TestApp } from '../TestApp';
 
 const RESPONSE_DELAY_MS = 5000;
-const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 /** The user has a registration, a schedule with a reminder, a vote and one unsent change. */
 async function openConfirmation() {
@@ -110,6 +110,18 @@ test('a token revoked before the request keeps the queue, because the account st
   app.data.usersByToken.clear();
 
   await confirmDeletion();
+
+  expect(await listStoredData(app)).toEqual([expect.stringContaining('/queue/')]);
+});
+
+test('a 401 long after an offline attempt keeps the queue, because the account still exists', async () => {
+  const app = await openConfirmation();
+  await app.setAirplaneMode(true);
+  await confirmDeletion();
+  await app.setAirplaneMode(false);
+
+  app.data.usersByToken.clear();
+  await app.resumeApp();
 
   expect(await listStoredData(app)).toEqual([expect.stringContaining('/queue/')]);
 });
