@@ -9,10 +9,10 @@ import type {
   Session,
   Speaker,
   Sponsor,
+  StaffRole,
   User,
 } from '@/types/api';
 
-import { HttpError } from './FakeRouter';
 import {
   createEvent,
   createExhibitor,
@@ -21,6 +21,7 @@ import {
   createSpeaker,
   createUser,
 } from '../factories';
+import { HttpError } from './FakeRouter';
 
 /** The rows that several domains of the fake API share. Added rows belong to `event` and `user` by default. */
 export class FakeData {
@@ -69,6 +70,14 @@ export class FakeData {
       this.registrations,
       createRegistration({ eventId: this.event.id, userId: this.user.id, ...overrides }),
     );
+  }
+
+  grantKioskRole(eventId = this.event.id) {
+    this.user.roles.push({ eventId, role: 'kioskStaff', exhibitorId: null });
+  }
+
+  grantExhibitorRole(exhibitorId: string): StaffRole {
+    return appendRow(this.user.roles, { eventId: this.event.id, role: 'exhibitorStaff', exhibitorId });
   }
 
   createToken(user: User) {

@@ -44,6 +44,28 @@ describe('Event Picker', () => {
     expect(screen.getByText('This event has ended')).toBeVisible();
   });
 
+  test('an event opens on its Home, whichever screen led to the picker', async () => {
+    const app = new TestApp({ now: '2027-06-01T00:00:00Z' });
+    app.data.addEvent(BRISBANE);
+    await app.launchSignedIn();
+    await pressButton(/^Check-in/);
+    await pressButton('See upcoming events');
+
+    await pressButton('Brisbane');
+
+    expect(screen.getByRole('button', { name: 'Brisbane Dental Expo. Switch event' })).toBeVisible();
+  });
+
+  test('staff with no registration see their role and "Open"', async () => {
+    const app = new TestApp();
+    app.data.grantKioskRole();
+
+    await app.launchSignedIn('/events');
+
+    expect(screen.getByText('Check-in staff')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Open' })).toBeVisible();
+  });
+
   test('the app opens on the last event viewed', async () => {
     const app = new TestApp();
     await switchToBrisbane(app);

@@ -59,6 +59,21 @@ describe('Registration', () => {
     expect(app.data.registrations).toEqual([]);
   });
 
+  test.each([
+    ['Home', ['Get your badge']],
+    ['Booth Voting', [/^Booth Voting/, 'Register']],
+    ['Check-in', [/^Check-in/, 'Register']],
+    ['the scanner', ['Scan a badge', 'Register']],
+  ])('registering from %s ends on the Badge', async (_screenName, buttonNames) => {
+    await new TestApp().launchSignedIn();
+    for (const name of buttonNames) await pressButton(name);
+
+    await fillForm();
+    await pressButton('Get my badge');
+
+    expect(screen.getByLabelText('Badge QR code')).toBeVisible();
+  });
+
   test('a failed request keeps the typed values', async () => {
     const app = await openForm();
     await fillForm();

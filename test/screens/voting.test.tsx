@@ -103,6 +103,12 @@ describe('while voting is open', () => {
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
+  test('the Home tile tells a user with no registration to register first', async () => {
+    await createApp().launchSignedIn();
+
+    expect(screen.getByRole('button', { name: /^Booth Voting/ })).toHaveTextContent(/Register first/);
+  });
+
   test('a vote that cannot be stored can be confirmed again', async () => {
     const app = await launchRegistered();
     app.device.storage.isFull = true;

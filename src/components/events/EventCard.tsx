@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getEventPhase } from '@/helpers/events/eventDates';
+import { getParticipationStatus, isParticipating } from '@/helpers/events/participation';
 import { joinDetails } from '@/helpers/text/joinDetails';
 import { formatEventDates } from '@/helpers/time/formatTime';
+import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useNow } from '@/hooks/device/useDeviceState';
 import { useOpenEvent } from '@/hooks/events/useEvents';
 import { useRegistrations } from '@/hooks/registration/useRegistrations';
@@ -23,11 +25,11 @@ export function EventCard({ event }: { event: Event }): ReactNode {
   const now = useNow();
   const openEvent = useOpenEvent();
   const { data: registrations, loadState } = useRegistrations();
-  const status = registrations.find(({ eventId }) => eventId === event.id)?.status ?? 'none';
+  const status = getParticipationStatus(event.id, registrations, useCurrentUser()?.roles ?? []);
   const phase = getEventPhase(event, now);
   const isStatusKnown = loadState.status === 'ready';
-  const hasBadge = status === 'registered' || status === 'checkedIn';
-  const canRegister = isStatusKnown && !hasBadge && phase !== 'ended';
+  const isParticipant = isParticipating(status);
+  const canRegister = isStatusKnown && !isParticipant && phase !== 'ended';
 
   const openHome = (): void => openEvent(event.id, '/');
   const openRegistration = (): void => router.push(`/events/${event.id}/register`);
@@ -53,8 +55,8 @@ export function EventCard({ event }: { event: Event }): ReactNode {
         {isStatusKnown && (
           <Pill
             label={t(`events.status.${status}`)}
-            tone={hasBadge ? 'success' : 'secondary'}
-            icon={hasBadge ? 'checkCircle' : undefined}
+            tone={isParticipant ? 'success' : 'secondary'}
+            icon={isParticipant ? 'checkCircle' : undefined}
           />
         )}
         <Touchable

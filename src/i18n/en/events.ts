@@ -14,5 +14,7 @@ export const events = {
     registered: 'Registered',
     checkedIn: 'Checked in',
     cancelled: 'Registration cancelled',
+    exhibitorStaff: 'Exhibitor staff',
+    kioskStaff: 'Check-in staff',
   },
 } as const;
