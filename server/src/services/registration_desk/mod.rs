@@ -73,14 +73,28 @@ pub async fn register_walk_in(
     Ok(registration)
 }
 
+pub fn get_version(registration: &registration::Model) -> String {
+    registration.updated_at.unix_timestamp_nanos().to_string()
+}
+
+/// Rejects the update unless `expected_version` is still the result of `get_version`.
 pub async fn correct_details(
     db: &DatabaseConnection,
     registration: &registration::Model,
+    expected_version: &str,
     update: RegistrationUpdate,
     now: OffsetDateTime,
 ) -> Result<(), AppError> {
-    registrations::update_registration(db, registration.user_id, registration.id, update, now).await?;
-    notify_user_changed(db, registration.user_id).await
+    let transaction = db.begin().await?;
+    let stored =
+        registrations::lock_own_registration(&transaction, registration.user_id, registration.id).await?;
+    if get_version(&stored) != expected_version {
+        let message = "This registration changed while you were editing.";
+        return Err(AppError::unprocessable("stale_edit", message));
+    }
+    registrations::update_locked_registration(&transaction, stored, update, now).await?;
+    notify_user_changed(&transaction, registration.user_id).await?;
+    Ok(transaction.commit().await?)
 }
 
 /// Replaces the badge token and code, so that a lost badge stops working.

@@ -102,16 +102,28 @@ pub async fn update_registration(
 ) -> Result<registration::Model, AppError> {
     let transaction = db.begin().await?;
     let stored = lock_own_registration(&transaction, user_id, registration_id).await?;
+    let registration = update_locked_registration(&transaction, stored, update, now).await?;
+    transaction.commit().await?;
+    Ok(registration)
+}
+
+/// `stored` is the result of `lock_own_registration` in `transaction`.
+pub async fn update_locked_registration(
+    transaction: &DatabaseTransaction,
+    stored: registration::Model,
+    update: RegistrationUpdate,
+    now: OffsetDateTime,
+) -> Result<registration::Model, AppError> {
     if stored.status == RegistrationStatus::Cancelled {
         let message = "This registration is cancelled. Register again to get a new badge.";
         return Err(AppError::unprocessable("registration_cancelled", message));
     }
 
+    let registration_id = stored.id;
     let form_columns = update.merge_with_stored(stored).into_validated_model()?;
     let update = ActiveModel { id: Unchanged(registration_id), updated_at: Set(now), ..form_columns };
-    let registration = update.update(&transaction).await?;
-    meetings::announce_attendee_update(&transaction, registration_id).await?;
-    transaction.commit().await?;
+    let registration = update.update(transaction).await?;
+    meetings::announce_attendee_update(transaction, registration_id).await?;
     Ok(registration)
 }
 
@@ -150,7 +162,7 @@ fn create_registration_required_error() -> AppError {
     AppError::forbidden("registration_required", "Register for this event first.")
 }
 
-async fn lock_own_registration(
+pub async fn lock_own_registration(
     transaction: &DatabaseTransaction,
     user_id: Uuid,
     registration_id: Uuid,

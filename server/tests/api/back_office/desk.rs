@@ -1,6 +1,7 @@
 use cuspid_server::entities::enums::RegistrationStatus;
 use cuspid_server::entities::{registration, user};
 use sea_orm::ActiveValue::Set;
+use sea_orm::{ConnectionTrait, TransactionTrait};
 use serde_json::{Value, json};
 use time::Duration;
 
@@ -88,6 +89,22 @@ async fn a_stale_form_does_not_overwrite_the_attendees_own_edit() {
     user.patch(&subpath).json(&json!({ "company": "Hunter Dental" })).await.assert_status_ok();
 
     office.browser.submit_form(&stale_page, EDITOR, &[("lastName", "Rahman")]).await;
+
+    assert_eq!(office.get_only_row::<registration::Entity>().await.company, "Hunter Dental");
+}
+
+#[tokio::test]
+async fn a_form_does_not_overwrite_an_edit_that_commits_during_its_submission() {
+    let (office, _, subpath) = start_with_attendee().await;
+    let page = office.open_page(format!("{subpath}/edit")).await;
+    let other_edit = office.app.state.db.begin().await.unwrap();
+    let sql = "UPDATE registrations SET company = 'Hunter Dental', updated_at = updated_at + '1 minute'";
+    other_edit.execute_unprepared(sql).await.unwrap();
+
+    tokio::join!(office.browser.submit_form(&page, EDITOR, &[("lastName", "Rahman")]), async {
+        office.app.database.wait_for_blocked_statements(1).await;
+        other_edit.commit().await.unwrap();
+    });
 
     assert_eq!(office.get_only_row::<registration::Entity>().await.company, "Hunter Dental");
 }

@@ -14,7 +14,7 @@ use crate::back_office::response::{PageResult, render_page_with_status};
 use crate::entities::enums::{AustralianState, JobRole};
 use crate::entities::registration;
 use crate::error::AppError;
-use crate::services::registration_desk;
+use crate::services::registration_desk::{self, get_version};
 use crate::services::registrations::{RegistrationDetails, RegistrationUpdate};
 use crate::state::AppState;
 use crate::values::mobile::format_mobile;
@@ -91,12 +91,6 @@ async fn save_details(
     registration: &registration::Model,
     form: &Form,
 ) -> Result<(), AppError> {
-    if form.get_expected_version() != get_version(registration) {
-        return Err(AppError::unprocessable(
-            "stale_edit",
-            "This registration changed while you were editing.",
-        ));
-    }
     let details = read_details(form)?;
     let update = RegistrationUpdate {
         first_name: Some(details.first_name),
@@ -107,11 +101,8 @@ async fn save_details(
         mobile: Some(details.mobile),
         cpd_number: Some(details.cpd_number),
     };
-    registration_desk::correct_details(&state.db, registration, update, state.clock.now()).await
-}
-
-fn get_version(registration: &registration::Model) -> String {
-    registration.updated_at.unix_timestamp_nanos().to_string()
+    let version = form.get_expected_version();
+    registration_desk::correct_details(&state.db, registration, version, update, state.clock.now()).await
 }
 
 fn read_details(form: &Form) -> Result<RegistrationDetails, AppError> {
