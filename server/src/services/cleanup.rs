@@ -6,8 +6,10 @@ use sea_orm::sea_query::Expr;
 use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter};
 use time::OffsetDateTime;
 
-use super::{auth_sessions, sign_in_codes};
-use crate::entities::{auth_session, rate_limit_counter, sign_in_code};
+use super::{auth_sessions, organisers, sign_in_codes};
+use crate::entities::{
+    auth_session, organiser_auth_session, organiser_upload, rate_limit_counter, sign_in_code,
+};
 use crate::error::AppError;
 use crate::gateways::job_queue;
 
@@ -28,6 +30,14 @@ pub async fn delete_expired_rows(db: &impl ConnectionTrait, now: OffsetDateTime)
         .await?;
     auth_session::Entity::delete_many()
         .filter(auth_session::Column::LastUsedAt.lte(now - auth_sessions::IDLE_TIMEOUT))
+        .exec(db)
+        .await?;
+    organiser_auth_session::Entity::delete_many()
+        .filter(organiser_auth_session::Column::LastUsedAt.lte(now - organisers::auth_sessions::IDLE_TIMEOUT))
+        .exec(db)
+        .await?;
+    organiser_upload::Entity::delete_many()
+        .filter(organiser_upload::Column::CreatedAt.lte(now - organisers::uploads::UPLOAD_LIFETIME))
         .exec(db)
         .await?;
     job_queue::delete_history(db, JOB_RETENTION).await

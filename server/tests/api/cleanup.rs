@@ -1,6 +1,7 @@
 use cuspid_server::jobs::start_workers;
 use cuspid_server::services::auth_sessions::IDLE_TIMEOUT;
 use cuspid_server::services::cleanup::delete_expired_rows;
+use cuspid_server::services::organisers;
 use sea_orm::ConnectionTrait;
 use sea_orm::sqlx::{self, AssertSqlSafe};
 use serde_json::json;
@@ -90,6 +91,34 @@ async fn only_expired_auth_session_is_deleted() {
     run_cleanup_after(&app, IDLE_TIMEOUT - Duration::DAY).await;
 
     assert_eq!(list_values(&app, "auth_sessions", "user_id").await, [recent_user.id.to_string()]);
+}
+
+#[tokio::test]
+async fn only_expired_organiser_auth_session_is_deleted() {
+    let app = TestApp::start().await;
+    let sql = "
+        INSERT INTO organisers VALUES ('expired', '2027-03-17T22:00Z'), ('recent', '2027-03-17T22:01Z');
+        INSERT INTO organiser_auth_sessions (token_hash, email, last_used_at)
+        SELECT email::bytea, email, created_at FROM organisers";
+    app.state.db.execute_unprepared(sql).await.unwrap();
+
+    run_cleanup_after(&app, organisers::auth_sessions::IDLE_TIMEOUT).await;
+
+    assert_eq!(list_values(&app, "organiser_auth_sessions", "email").await, ["recent"]);
+}
+
+#[tokio::test]
+async fn only_expired_upload_is_deleted() {
+    let app = TestApp::start().await;
+    let sql = "
+        INSERT INTO organiser_uploads (id, kind, file_name, content, created_at) VALUES
+            (gen_random_uuid(), 'events', 'expired.csv', '', '2027-03-17T22:00Z'),
+            (gen_random_uuid(), 'events', 'recent.csv', '', '2027-03-17T22:01Z')";
+    app.state.db.execute_unprepared(sql).await.unwrap();
+
+    run_cleanup_after(&app, organisers::uploads::UPLOAD_LIFETIME).await;
+
+    assert_eq!(list_values(&app, "organiser_uploads", "file_name").await, ["recent.csv"]);
 }
 
 #[tokio::test]

@@ -32,7 +32,6 @@ pub async fn sign_in_organiser(
         AppError::forbidden("organiser_required", message)
     })?;
 
-    Entity::delete_many().filter(Column::LastUsedAt.lte(now - IDLE_TIMEOUT)).exec(db).await?;
     let token = hex::encode(rand::random::<[u8; 32]>());
     let auth_session = ActiveModel {
         token_hash: Set(hash_token(&token)),

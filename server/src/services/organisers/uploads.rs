@@ -7,11 +7,9 @@ use uuid::Uuid;
 use crate::entities::organiser_upload::{Column, Entity, Model};
 use crate::error::AppError;
 
-const UPLOAD_LIFETIME: Duration = Duration::hours(24);
+pub const UPLOAD_LIFETIME: Duration = Duration::hours(24);
 
-/// Also deletes the expired uploads.
 pub async fn store_upload(db: &impl ConnectionTrait, upload: Model) -> Result<(), AppError> {
-    Entity::delete_many().filter(Column::CreatedAt.lte(upload.created_at - UPLOAD_LIFETIME)).exec(db).await?;
     Entity::insert(upload.into_active_model()).exec_without_returning(db).await?;
     Ok(())
 }
