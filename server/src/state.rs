@@ -5,10 +5,11 @@ use std::sync::Arc;
 
 use object_store::ObjectStore;
 use sea_orm::DatabaseConnection;
-use tokio::sync::watch;
+use tokio::sync::{Semaphore, SemaphorePermit, watch};
 
 use crate::config::ServeConfig;
 use crate::database;
+use crate::error::AppError;
 use crate::gateways::change_notifications::{BatchNotifier, ChangeHub};
 use crate::gateways::clock::Clock;
 use crate::gateways::mail::Mailer;
@@ -16,6 +17,9 @@ use crate::gateways::push_relay::PushRelay;
 use crate::gateways::storage;
 use crate::services::published_content::cache::ContentCache;
 use crate::services::signing_keys::SigningKeys;
+
+/// Enough for a burst to get most of the pool's time, while other queries wait only a few turns.
+pub const BURST_PERMITS_PER_CONNECTION: u32 = 6;
 
 /// axum clones the state for every request, so all of it is behind one `Arc`.
 #[derive(Clone)]
@@ -33,6 +37,7 @@ pub struct Dependencies {
     pub batch_notifier: BatchNotifier,
     pub change_hub: ChangeHub,
     pub shutdown: Shutdown,
+    burst_semaphore: Semaphore,
 }
 
 impl AppState {
@@ -46,6 +51,7 @@ impl AppState {
         let push_relay = PushRelay::from_config(&config)?;
         let db = database::connect_pool(&config.database).await?;
         let batch_notifier = BatchNotifier::spawn(db.clone());
+        let burst_permit_count = BURST_PERMITS_PER_CONNECTION * config.database.database_max_connections;
         Ok(Self(Arc::new(Dependencies {
             config,
             db,
@@ -58,7 +64,14 @@ impl AppState {
             batch_notifier,
             change_hub: ChangeHub::default(),
             shutdown: Shutdown::default(),
+            burst_semaphore: Semaphore::new(burst_permit_count.try_into()?),
         })))
+    }
+
+    /// Hold the permit during a query that every open app makes at the same time. The pool serves waiters
+    /// in order, so without this limit a check-in would wait behind thousands of those queries.
+    pub async fn acquire_burst_permit(&self) -> Result<SemaphorePermit<'_>, AppError> {
+        self.burst_semaphore.acquire().await.map_err(AppError::internal)
     }
 }
 

@@ -5,13 +5,13 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use super::content::cached_response::create_cached_response;
+use super::content::cached_response::{create_cached_response, get_current_revision};
 use super::content::types::{
     ExhibitorResponse, SessionResponse, SpeakerResponse, SponsorResponse, convert_rows,
 };
 use super::events::EventResponse;
 use crate::error::AppError;
-use crate::extractors::{AuthUser, ValidatedQuery};
+use crate::extractors::{SignedToken, ValidatedQuery};
 use crate::services::published_content::cache::{CacheKey, Resource};
 use crate::services::sync::{self, ContentChanges, SyncCursor};
 use crate::state::AppState;
@@ -65,12 +65,13 @@ impl TryFrom<ContentChanges> for SyncResponse {
 )]
 pub async fn sync_content(
     State(state): State<AppState>,
-    _user: AuthUser,
+    token: SignedToken,
     ValidatedQuery(SyncQuery { event_id, since }): ValidatedQuery<SyncQuery>,
     headers: HeaderMap,
 ) -> Result<Response, AppError> {
     let cursor = SyncCursor { event_id, since };
-    let revision = sync::validate_cursor(&state.db, cursor).await?;
+    let revision = get_current_revision(&state, &token, event_id).await?;
+    sync::validate_cursor(cursor, revision)?;
     let key = CacheKey { event_id, revision, resource: Resource::Changes { since } };
     let changes = async { SyncResponse::try_from(sync::list_changes(&state.db, cursor).await?) };
     create_cached_response(&state, &headers, key, changes).await

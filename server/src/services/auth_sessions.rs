@@ -1,9 +1,11 @@
 //! Signed-in devices.
 
 use sea_orm::ActiveValue::Set;
+use sea_orm::sea_query::Expr;
 use sea_orm::{
     ActiveModelTrait, ColumnTrait, ConnectionTrait, DatabaseConnection, DatabaseTransaction, DbBackend,
-    DerivePartialModel, EntityTrait, QueryFilter, QuerySelect, Statement, TransactionTrait,
+    DerivePartialModel, EntityTrait, QueryFilter, QuerySelect, QueryTrait, Statement, TransactionTrait,
+    TryGetable,
 };
 use time::{Duration, OffsetDateTime};
 use uuid::Uuid;
@@ -53,9 +55,20 @@ pub async fn authenticate_user(
     auth_session_id: Uuid,
     now: OffsetDateTime,
 ) -> Result<Uuid, AppError> {
-    let (user_id, last_used_at): (Uuid, OffsetDateTime) = Entity::find_by_id(auth_session_id)
+    authenticate_and_select(db, auth_session_id, Column::UserId.into_expr(), now).await
+}
+
+/// Like `authenticate_user`, but returns the value of `expression`, which the same statement selects.
+pub async fn authenticate_and_select<Value: TryGetable>(
+    db: &impl ConnectionTrait,
+    auth_session_id: Uuid,
+    expression: Expr,
+    now: OffsetDateTime,
+) -> Result<Value, AppError> {
+    let (value, last_used_at): (Value, OffsetDateTime) = Entity::find_by_id(auth_session_id)
         .select_only()
-        .columns([Column::UserId, Column::LastUsedAt])
+        .expr(expression)
+        .column(Column::LastUsedAt)
         .into_tuple()
         .one(db)
         .await?
@@ -69,7 +82,15 @@ pub async fn authenticate_user(
         let update = ActiveModel { last_used_at: Set(now), ..Default::default() };
         Entity::update_many().set(update).filter(Column::Id.eq(auth_session_id)).exec(db).await?;
     }
-    Ok(user_id)
+    Ok(value)
+}
+
+/// Returns a subquery for the user of `auth_session_id`. It gives NULL whenever `authenticate_user` would
+/// reject the session or write to it, so the caller must then fall back to that function.
+pub fn select_recently_active_user_id(auth_session_id: Uuid, now: OffsetDateTime) -> Expr {
+    let auth_session =
+        Entity::find_by_id(auth_session_id).filter(Column::LastUsedAt.gt(now - LAST_USED_RESOLUTION));
+    auth_session.select_only().column(Column::UserId).into_query().into()
 }
 
 /// Also closes the device's WebSocket, on whichever instance holds it.

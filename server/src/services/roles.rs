@@ -1,9 +1,11 @@
 //! Staff role lookup. Roles are read on each request, so a revocation applies at once.
 
+use sea_orm::sea_query::{Expr, ExprTrait};
 use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QuerySelect, QueryTrait, Select};
+use time::OffsetDateTime;
 use uuid::Uuid;
 
-use super::published_content;
+use super::{auth_sessions, published_content};
 use crate::entities::enums::Role;
 use crate::entities::staff_role::{self, Column, Entity};
 use crate::entities::{event, exhibitor, user};
@@ -35,17 +37,26 @@ pub async fn require_kiosk_staff(
     user_id: Uuid,
     event_id: Uuid,
 ) -> Result<event::Model, AppError> {
-    let kiosk_roles = select_user_roles(user_id).filter(Column::Role.eq(Role::KioskStaff));
-    let event = event::Entity::find_by_id(event_id)
-        .filter(event::Column::IsPublished.eq(true))
-        .filter(event::Column::Id.in_subquery(kiosk_roles.select_only().column(Column::EventId).into_query()))
-        .one(db)
-        .await?;
-    if let Some(event) = event {
+    if let Some(event) = select_kiosk_event(user_id, event_id).one(db).await? {
         return Ok(event);
     }
     published_content::get_event(db, event_id).await?;
     Err(AppError::forbidden("kiosk_role_required", "Only this event's check-in staff can do that."))
+}
+
+/// Equals `authenticate_user` followed by `require_kiosk_staff`, but takes one query for a kiosk in use.
+pub async fn authenticate_kiosk_staff(
+    db: &impl ConnectionTrait,
+    auth_session_id: Uuid,
+    event_id: Uuid,
+    now: OffsetDateTime,
+) -> Result<event::Model, AppError> {
+    let active_user_id = auth_sessions::select_recently_active_user_id(auth_session_id, now);
+    if let Some(event) = select_kiosk_event(active_user_id, event_id).one(db).await? {
+        return Ok(event);
+    }
+    let user_id = auth_sessions::authenticate_user(db, auth_session_id, now).await?;
+    require_kiosk_staff(db, user_id, event_id).await
 }
 
 /// Returns the exhibitor for which the user works, even if it is withdrawn: its staff keep their leads.
@@ -64,7 +75,15 @@ pub async fn require_exhibitor_staff(
     })
 }
 
-fn select_user_roles(user_id: Uuid) -> Select<Entity> {
-    let user_email = user::Entity::find_by_id(user_id).select_only().column(user::Column::Email).into_query();
+fn select_kiosk_event(user_id: impl Into<Expr>, event_id: Uuid) -> Select<event::Entity> {
+    let kiosk_roles = select_user_roles(user_id).filter(Column::Role.eq(Role::KioskStaff));
+    event::Entity::find_by_id(event_id)
+        .filter(event::Column::IsPublished.eq(true))
+        .filter(event::Column::Id.in_subquery(kiosk_roles.select_only().column(Column::EventId).into_query()))
+}
+
+fn select_user_roles(user_id: impl Into<Expr>) -> Select<Entity> {
+    let user = user::Entity::find().filter(user::Column::Id.into_expr().eq(user_id));
+    let user_email = user.select_only().column(user::Column::Email).into_query();
     Entity::find().filter(Column::Email.in_subquery(user_email))
 }

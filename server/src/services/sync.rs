@@ -6,7 +6,7 @@ use sea_orm::{
 };
 use uuid::Uuid;
 
-use super::{published_content, restore};
+use super::restore;
 use crate::entities::enums::ExhibitorStatus;
 use crate::entities::{event, exhibitor, session, speaker, sponsor, tombstone};
 use crate::error::AppError;
@@ -28,20 +28,18 @@ pub struct ContentChanges {
     pub deleted_ids: Vec<Uuid>,
 }
 
-/// Returns the current revision of the published event, which `cursor` must not be ahead of.
-pub async fn validate_cursor(db: &DatabaseConnection, cursor: SyncCursor) -> Result<i64, AppError> {
+/// `revision` is the event's current revision, which `cursor` must not be ahead of.
+pub fn validate_cursor(cursor: SyncCursor, revision: i64) -> Result<(), AppError> {
     if cursor.since < 0 {
         return Err(AppError::invalid_field(
             "since",
             format!("since must be at least 0, got {}", cursor.since),
         ));
     }
-    let revision = published_content::get_revision(db, cursor.event_id).await?;
     if cursor.since > revision {
         return Err(AppError::unprocessable("revision_ahead", "The saved program needs to be reloaded."));
     }
-    restore::require_same_epoch(cursor.since, revision)?;
-    Ok(revision)
+    restore::require_same_epoch(cursor.since, revision)
 }
 
 /// Reads one snapshot, so the rows match `event.revision` and no id is both changed and deleted.

@@ -4,10 +4,24 @@ use axum::http::{HeaderMap, HeaderValue, StatusCode, header};
 use axum::response::{IntoResponse, Response};
 use axum_extra::headers::{ContentType, ETag, HeaderMapExt, IfNoneMatch};
 use serde::Serialize;
+use uuid::Uuid;
 
 use crate::error::AppError;
+use crate::extractors::SignedToken;
+use crate::services::published_content;
 use crate::services::published_content::cache::CacheKey;
 use crate::state::AppState;
+
+/// Returns `Unauthorized` when `token` is revoked or expired.
+pub async fn get_current_revision(
+    state: &AppState,
+    token: &SignedToken,
+    event_id: Uuid,
+) -> Result<i64, AppError> {
+    let _permit = state.acquire_burst_permit().await?;
+    let now = state.clock.now();
+    published_content::authenticate_and_get_revision(&state.db, token.auth_session_id, event_id, now).await
+}
 
 /// `content` is awaited after `key.revision` was read, so a body is never older than its revision.
 pub async fn create_cached_response<Content: Serialize + Send + 'static>(

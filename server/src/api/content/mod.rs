@@ -6,14 +6,14 @@ pub mod types;
 use axum::extract::{FromRequestParts, State};
 use axum::http::HeaderMap;
 use axum::response::Response;
-use cached_response::create_cached_response;
+use cached_response::{create_cached_response, get_current_revision};
 use serde::Serialize;
 use types::{ExhibitorResponse, SessionResponse, SpeakerResponse, SponsorResponse, convert_rows};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::error::AppError;
-use crate::extractors::{AuthUser, ValidatedPath};
+use crate::extractors::{SignedToken, ValidatedPath};
 use crate::services::published_content;
 use crate::services::published_content::cache::{CacheKey, Resource};
 use crate::state::AppState;
@@ -21,7 +21,7 @@ use crate::state::AppState;
 #[derive(FromRequestParts)]
 #[from_request(state(AppState))]
 pub struct ContentRequest {
-    _user: AuthUser,
+    token: SignedToken,
     #[from_request(via(ValidatedPath))]
     event_id: Uuid,
     headers: HeaderMap,
@@ -29,7 +29,7 @@ pub struct ContentRequest {
 
 impl ContentRequest {
     async fn get_cache_key(&self, state: &AppState, resource: Resource) -> Result<CacheKey, AppError> {
-        let revision = published_content::get_revision(&state.db, self.event_id).await?;
+        let revision = get_current_revision(state, &self.token, self.event_id).await?;
         Ok(CacheKey { event_id: self.event_id, revision, resource })
     }
 }

@@ -108,6 +108,7 @@ async fn authenticate_by_message(socket: &mut WebSocket, state: &AppState) -> Re
 /// Retries while the database is unavailable, so that its restart does not disconnect every client.
 async fn verify_auth_session(state: &AppState, auth_session_id: Uuid) -> Result<AuthUser, AppError> {
     let deadline = Instant::now() + Duration::from_secs(state.config.request_timeout_seconds);
+    let _permit = state.acquire_burst_permit().await?;
     loop {
         // Boxed, so that an idle connection does not reserve the memory of a query's future.
         match Box::pin(auth_sessions::authenticate_user(&state.db, auth_session_id, state.clock.now())).await

@@ -9,7 +9,7 @@ use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter};
 use time::{Duration, OffsetDateTime};
 use uuid::Uuid;
 
-use super::{badges, event_time, published_content, registrations, roles};
+use super::{auth_sessions, badges, event_time, published_content, registrations, roles};
 use crate::entities::enums::RegistrationStatus;
 use crate::entities::event;
 use crate::entities::registration::{self, ActiveModel, Column, Entity};
@@ -47,11 +47,12 @@ pub struct CheckIn {
     pub is_repeat: bool,
 }
 
-/// Checks in the user, or with `CheckInMethod::Kiosk` the attendee whom the user scanned.
+/// Authenticates `auth_session_id` and checks in its user, or with `CheckInMethod::Kiosk` the attendee whom
+/// the user scanned.
 pub async fn submit_check_in(
     db: &impl ConnectionTrait,
     notifier: &BatchNotifier,
-    user_id: Uuid,
+    auth_session_id: Uuid,
     event_id: Uuid,
     method: CheckInMethod,
     occurred_at: Option<OffsetDateTime>,
@@ -59,11 +60,12 @@ pub async fn submit_check_in(
 ) -> Result<CheckIn, AppError> {
     match method {
         CheckInMethod::SelfService(proof) => {
+            let user_id = auth_sessions::authenticate_user(db, auth_session_id, now).await?;
             let event = published_content::get_event(db, event_id).await?;
             check_in_self(db, user_id, &event, &proof, occurred_at, now).await
         }
         CheckInMethod::Kiosk(attendee) => {
-            let event = roles::require_kiosk_staff(db, user_id, event_id).await?;
+            let event = roles::authenticate_kiosk_staff(db, auth_session_id, event_id, now).await?;
             let check_in = store_staff_scan(db, &event, &attendee, occurred_at, now).await?;
             notifier.enqueue_user_change(check_in.registration.user_id);
             Ok(check_in)

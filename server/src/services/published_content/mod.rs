@@ -2,9 +2,13 @@
 
 pub mod cache;
 
-use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QueryOrder, QuerySelect, Select};
+use sea_orm::{
+    ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QueryOrder, QuerySelect, QueryTrait, Select,
+};
+use time::OffsetDateTime;
 use uuid::Uuid;
 
+use super::auth_sessions;
 use crate::entities::enums::ExhibitorStatus;
 use crate::entities::{event, exhibitor, session, speaker, sponsor};
 use crate::error::AppError;
@@ -18,9 +22,18 @@ pub async fn get_event(db: &impl ConnectionTrait, event_id: Uuid) -> Result<even
     select_published_event(event_id).one(db).await?.ok_or_else(create_event_not_found_error)
 }
 
-pub async fn get_revision(db: &impl ConnectionTrait, event_id: Uuid) -> Result<i64, AppError> {
-    let revision = select_published_event(event_id).select_only().column(event::Column::Revision);
-    revision.into_tuple().one(db).await?.ok_or_else(create_event_not_found_error)
+/// Takes one statement, because every open app requests the revision after each change.
+pub async fn authenticate_and_get_revision(
+    db: &impl ConnectionTrait,
+    auth_session_id: Uuid,
+    event_id: Uuid,
+    now: OffsetDateTime,
+) -> Result<i64, AppError> {
+    let subquery =
+        select_published_event(event_id).select_only().column(event::Column::Revision).into_query();
+    let revision: Option<i64> =
+        auth_sessions::authenticate_and_select(db, auth_session_id, subquery.into(), now).await?;
+    revision.ok_or_else(create_event_not_found_error)
 }
 
 fn select_published_event(event_id: Uuid) -> Select<event::Entity> {

@@ -2,6 +2,7 @@ use axum::http::StatusCode;
 use axum_test::TestResponse;
 use cuspid_server::entities::enums::BoothSize;
 use cuspid_server::entities::staff_role;
+use cuspid_server::state::BURST_PERMITS_PER_CONNECTION;
 use futures_util::future::join_all;
 use sea_orm::ActiveValue::Set;
 use sea_orm::EntityTrait;
@@ -197,4 +198,26 @@ async fn scan_notifies_attendee() {
     let fixture = EntranceFixture::create().await;
 
     fixture.assert_attendee_is_notified(fixture.upload_scan(None)).await;
+}
+
+#[tokio::test]
+async fn kiosk_that_was_idle_for_a_day_can_scan() {
+    let fixture = EntranceFixture::create().await;
+    fixture.app.clock.advance_time(Duration::DAY);
+
+    let response = fixture.upload_scan(None).await;
+
+    response.assert_status_ok();
+}
+
+#[tokio::test]
+async fn scan_does_not_wait_for_a_burst_of_content_requests() {
+    let fixture = EntranceFixture::create().await;
+    let state = &fixture.app.state;
+    let permit_count = BURST_PERMITS_PER_CONNECTION * state.config.database.database_max_connections;
+    let _permits = join_all((0..permit_count).map(|_| state.acquire_burst_permit())).await;
+
+    let response = fixture.upload_scan(None).await;
+
+    response.assert_status_ok();
 }

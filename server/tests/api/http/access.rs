@@ -12,10 +12,12 @@ use super::scenario::Caller::{self, *};
 use super::scenario::Scenario;
 use crate::support::TestApp;
 
-/// Every route that is not `Public` responds with 401 to an anonymous caller.
+/// From `SignedIn` on, a route responds with 401 to a caller without a valid token.
 #[derive(Clone, Copy)]
 enum Access {
     Public,
+    /// Needs no `Authorization` header, but rejects an invalid one.
+    OptionalToken,
     SignedIn,
     /// Other signed-in callers get 403.
     RestrictedTo(&'static [Caller]),
@@ -44,7 +46,7 @@ const ROUTE_ACCESS: &[(&str, Access)] = &[
     ("GET /events/{id}/sponsors", SignedIn),
     ("GET /sync", SignedIn),
     // The socket sends nothing until it has received a valid token.
-    ("GET /live", Public),
+    ("GET /live", OptionalToken),
     ("GET /registrations", SignedIn),
     ("POST /registrations", SignedIn),
     ("PATCH /registrations/{id}", VisibleTo(&[Owner])),
@@ -86,7 +88,8 @@ impl Access {
     fn get_rejection_status(self, caller: Caller) -> Option<StatusCode> {
         match self {
             Public => None,
-            _ if caller == Anonymous => Some(StatusCode::UNAUTHORIZED),
+            OptionalToken => (caller == SignedOutKioskStaff).then_some(StatusCode::UNAUTHORIZED),
+            _ if matches!(caller, Anonymous | SignedOutKioskStaff) => Some(StatusCode::UNAUTHORIZED),
             SignedIn => None,
             RestrictedTo(callers) => (!callers.contains(&caller)).then_some(StatusCode::FORBIDDEN),
             VisibleTo(callers) => (!callers.contains(&caller)).then_some(StatusCode::NOT_FOUND),

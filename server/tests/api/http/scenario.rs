@@ -20,6 +20,8 @@ pub enum Caller {
     OtherAttendee,
     OtherEventAttendee,
     KioskStaff,
+    /// Holds a revoked token.
+    SignedOutKioskStaff,
     OtherEventKioskStaff,
     /// Works for the exhibitor that owns the lead and the meeting slot.
     ExhibitorStaff,
@@ -27,13 +29,14 @@ pub enum Caller {
 }
 
 impl Caller {
-    pub const ALL: [Self; 9] = [
+    pub const ALL: [Self; 10] = [
         Self::Anonymous,
         Self::Unregistered,
         Self::Owner,
         Self::OtherAttendee,
         Self::OtherEventAttendee,
         Self::KioskStaff,
+        Self::SignedOutKioskStaff,
         Self::OtherEventKioskStaff,
         Self::ExhibitorStaff,
         Self::OtherExhibitorStaff,
@@ -58,6 +61,8 @@ impl<'a> Scenario<'a> {
         let (owner, registration) = app.register_attendee(&event).await;
         let (_, scanned_registration) = app.register_attendee(&event).await;
         let representative = app.create_exhibitor_staff(&exhibitor).await;
+        let signed_out_staff = app.create_kiosk_staff(&event).await;
+        signed_out_staff.delete("/auth/session").expect_success().await;
 
         let body = json!({
             "eventId": event.id, "sessionId": session.id, "exhibitorId": exhibitor.id, "code": "123456",
@@ -93,6 +98,7 @@ impl<'a> Scenario<'a> {
             (Caller::OtherAttendee, app.register_attendee(&event).await.0),
             (Caller::OtherEventAttendee, app.register_attendee(&other_event).await.0),
             (Caller::KioskStaff, app.create_kiosk_staff(&event).await),
+            (Caller::SignedOutKioskStaff, signed_out_staff),
             (Caller::OtherEventKioskStaff, app.create_kiosk_staff(&other_event).await),
             (Caller::ExhibitorStaff, representative),
             (Caller::OtherExhibitorStaff, app.create_exhibitor_staff(&other_exhibitor).await),

@@ -71,7 +71,7 @@ async fn unchanged_import_gives_no_revision_and_no_notice() {
 
     import_program(&app, &event, "Theatre A", false).await;
 
-    assert_eq!(published_content::get_revision(&app.state.db, event.id).await.unwrap(), 1);
+    assert_eq!(published_content::get_event(&app.state.db, event.id).await.unwrap().revision, 1);
     assert!(app.list_enqueued_notices(user.id).await.is_empty());
 }
 
