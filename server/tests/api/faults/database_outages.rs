@@ -1,4 +1,5 @@
 use cuspid_server::serve::start_change_listener;
+use futures_util::future::{join_all, try_join_all};
 use reqwest::{Method, StatusCode};
 
 use super::deployment::{Deployment, fetch_status};
@@ -37,6 +38,25 @@ async fn requests_return_503_only_while_database_is_unresponsive() {
     let deployment = Deployment::start_with_request_timeout(2).await;
 
     assert_unavailable_only_during_outage(&deployment, ProxyMode::Stall).await;
+}
+
+#[tokio::test]
+async fn pool_recovers_after_all_its_connections_become_half_open() {
+    let database_owner = TestApp::start().await;
+    let proxy = TcpProxy::start(&database_owner.database.url).await;
+    let builder =
+        TestApp::builder().with_database_of(&database_owner).with_flag("--request-timeout-seconds=2");
+    let app = builder.with_flag(format!("--database-url={}", proxy.url)).start().await;
+    let pool = app.state.db.get_postgres_connection_pool();
+    let pool_size = pool.options().get_max_connections() as usize;
+    drop(try_join_all((0..pool_size).map(|_| pool.acquire())).await.unwrap());
+    wait_until("every connection is idle", async || pool.num_idle() == pool_size).await;
+
+    proxy.set_mode(ProxyMode::StallExisting);
+    join_all((0..pool_size).map(|_| app.server.get("/health").into_future())).await;
+
+    wait_until("a request succeeds", async || app.server.get("/health").await.status_code().is_success())
+        .await;
 }
 
 #[tokio::test]

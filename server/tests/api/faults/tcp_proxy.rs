@@ -17,6 +17,8 @@ pub enum ProxyMode {
     Disconnect,
     /// Keeps connections open and forwards nothing.
     Stall,
+    /// Stalls the connections that are already open, and forwards new ones, as after a failover.
+    StallExisting,
 }
 
 pub struct TcpProxy {
@@ -53,16 +55,19 @@ async fn handle_connection(
     mut mode_receiver: watch::Receiver<ProxyMode>,
 ) {
     let mut transfer = pin!(forward_bytes(client, &upstream_addresses));
+    let initial_mode = *mode_receiver.borrow();
     loop {
         let mode = *mode_receiver.borrow_and_update();
         if mode == ProxyMode::Disconnect {
             return;
         }
+        let is_forwarding =
+            mode == ProxyMode::Forward || (mode == ProxyMode::StallExisting && mode == initial_mode);
         tokio::select! {
             // A change of mode applies before any further byte is forwarded.
             biased;
             Ok(()) = mode_receiver.changed() => {}
-            _ = &mut transfer, if mode == ProxyMode::Forward => return,
+            _ = &mut transfer, if is_forwarding => return,
             else => return,
         }
     }
