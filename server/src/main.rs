@@ -2,10 +2,13 @@ use std::process::ExitCode;
 
 use clap::Parser;
 use cuspid_server::cli::Cli;
+use mimalloc::MiMalloc;
 
-#[tokio::main]
-async fn main() -> ExitCode {
-    match Cli::parse().run_command().await {
+#[global_allocator]
+static ALLOCATOR: MiMalloc = MiMalloc;
+
+fn main() -> ExitCode {
+    match Cli::parse().run_command() {
         Ok(()) => ExitCode::SUCCESS,
         Err(error) => {
             eprintln!("error: {error:#}");

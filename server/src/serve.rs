@@ -11,6 +11,8 @@ use tokio::net::{TcpListener, TcpSocket};
 use tokio::signal::unix::{SignalKind, signal};
 use tracing_subscriber::EnvFilter;
 use tracing_subscriber::filter::LevelFilter;
+use tracing_subscriber::layer::SubscriberExt;
+use tracing_subscriber::util::SubscriberInitExt;
 
 use crate::config::ServeConfig;
 use crate::gateways::change_notifications::ChangeListener;
@@ -27,6 +29,8 @@ const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(25);
 /// Serves until SIGINT or SIGTERM, then completes the requests and jobs in progress.
 pub async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
     initialise_logging();
+    // Each open app holds a socket, and the usual soft limit is 1,024 open files.
+    rlimit::increase_nofile_limit(u64::MAX).context("cannot raise the limit on open files")?;
     let shutdown_signal = listen_for_shutdown()?;
     let mailer = SmtpMailer::new(&config.smtp_url, config.mail_from.clone())?;
     let state = AppState::connect(config, Arc::new(SystemClock), Arc::new(mailer)).await?;
@@ -87,7 +91,9 @@ fn bind_listener(address: SocketAddr) -> std::io::Result<TcpListener> {
 
 fn initialise_logging() {
     let filter = EnvFilter::builder().with_default_directive(LevelFilter::INFO.into()).from_env_lossy();
-    tracing_subscriber::fmt().json().with_span_list(false).with_env_filter(filter).init();
+    let subscriber = tracing_subscriber::fmt().json().with_span_list(false).with_env_filter(filter).finish();
+    // At TRACE, libraries log payloads, such as the WebSocket message that holds a bearer token.
+    subscriber.with(LevelFilter::DEBUG).init();
 }
 
 fn listen_for_shutdown() -> std::io::Result<impl Future<Output = ()>> {

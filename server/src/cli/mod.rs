@@ -44,6 +44,8 @@ enum Command {
 }
 
 impl Cli {
+    // The runtime starts here because an async `main` would compile every future again in the binary crate.
+    #[tokio::main]
     pub async fn run_command(self) -> anyhow::Result<()> {
         match self.command {
             Command::Migrate(config) => {

@@ -57,6 +57,7 @@ impl Deployment {
         serve_command
             .arg("serve")
             .env("BIND_ADDRESS", "127.0.0.1:0")
+            .env("RUST_LOG", "trace")
             .env("DATABASE_MAX_CONNECTIONS", "8")
             .env("REQUEST_TIMEOUT_SECONDS", timeout_seconds.to_string())
             .env("STORAGE_URL", app.state.config.storage.storage_url.as_ref().unwrap().as_str())

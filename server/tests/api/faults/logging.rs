@@ -1,9 +1,11 @@
+use futures_util::{SinkExt, StreamExt};
 use reqwest::{Method, RequestBuilder, Response};
 use sea_orm::ConnectionTrait;
 use serde_json::{Value, json};
 
 use super::deployment::Deployment;
 use super::smtp_sink::REJECTED_RECIPIENT;
+use crate::support::await_with_timeout;
 
 /// Returns the response, and the first log record that has its request id.
 async fn send_logged_request(deployment: &Deployment, request: RequestBuilder) -> (Response, Value) {
@@ -57,6 +59,19 @@ async fn sign_in_logs_no_email_code_or_bearer_token() {
 
     let body: Value = response.json().await.unwrap();
     assert_log_omits(&deployment, &[email, &code, body["token"].as_str().unwrap()]);
+}
+
+#[tokio::test]
+async fn websocket_authentication_logs_no_bearer_token() {
+    let deployment = Deployment::start().await;
+    let token = &deployment.kiosk_staff.token;
+    let url = format!("ws://{}/live", deployment.server.address);
+    let (mut socket, _) = tokio_tungstenite::connect_async(url).await.unwrap();
+
+    socket.send(json!({ "type": "authenticate", "token": token }).to_string().into()).await.unwrap();
+    await_with_timeout("the ready message", socket.next()).await.unwrap().unwrap();
+
+    assert_log_omits(&deployment, &[token]);
 }
 
 #[tokio::test]

@@ -11,8 +11,8 @@ use crate::support::{await_with_timeout, wait_until};
 
 pub struct ServerProcess {
     pub log: ServerLog,
+    pub address: String,
     child: Child,
-    base_url: String,
     client: Client,
 }
 
@@ -23,12 +23,12 @@ impl ServerProcess {
         let open_log = || log.0.as_file().try_clone().unwrap();
         let child = command.stdout(open_log()).stderr(open_log()).spawn().unwrap();
         let record = log.wait_for_record("listening").await;
-        let base_url = format!("http://{}", record["fields"]["address"].as_str().unwrap());
-        Self { log, child, base_url, client: Client::builder().no_proxy().build().unwrap() }
+        let address = record["fields"]["address"].as_str().unwrap().to_owned();
+        Self { log, address, child, client: Client::builder().no_proxy().build().unwrap() }
     }
 
     pub fn create_request(&self, method: Method, path: &str) -> RequestBuilder {
-        self.client.request(method, format!("{}{path}", self.base_url))
+        self.client.request(method, format!("http://{}{path}", self.address))
     }
 
     pub async fn send_sigkill(&mut self) {
@@ -54,14 +54,16 @@ impl ServerLog {
         std::fs::read_to_string(&self.0).unwrap()
     }
 
-    /// Returns the first record that contains `text`.
+    /// Returns the first record above DEBUG that contains `text`.
     pub async fn wait_for_record(&self, text: &str) -> Value {
         wait_until(&format!("a log record with {text:?}"), async || self.find_record(text).is_some()).await;
         self.find_record(text).unwrap()
     }
 
     fn find_record(&self, text: &str) -> Option<Value> {
-        serde_json::from_str(self.read_text().lines().find(|line| line.contains(text))?).ok()
+        let log = self.read_text();
+        let matching_lines = log.lines().filter(|line| line.contains(text));
+        matching_lines.flat_map(serde_json::from_str::<Value>).find(|record| record["level"] != "DEBUG")
     }
 }
 
