@@ -26,6 +26,8 @@ export interface MutationDefinition<Payload> {
   resource: string;
   /** Returns true when a screen lists the rejection for resending; otherwise it appears as a notice. */
   isResendable?(payload: Payload): boolean;
+  /** Returns true when the acknowledgement of `payload` dismisses the rejection of `rejectedPayload`. */
+  supersedesRejection?(payload: Payload, rejectedPayload: Payload): boolean;
   /** Sends the write and stores the response. It may run more than once for one payload. */
   sendMutation(context: MutationContext, payload: Payload): Promise<void>;
 }

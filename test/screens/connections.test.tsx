@@ -32,6 +32,12 @@ async function queueScanWithNote() {
   return context;
 }
 
+async function deleteRow(name: RegExp) {
+  await pressButton(name);
+  await pressButton('Delete');
+  await pressButton('Delete connection');
+}
+
 async function openList() {
   const context = createAttendeeApp();
   const { app, contacts, liam } = context;
@@ -201,6 +207,18 @@ describe('a typed note', () => {
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Lou');
   });
 
+  test('shows an earlier note in the field after an autosave', async () => {
+    const { app, contacts, liam } = await openScanner({ isOffline: true });
+    contacts.addConnection(liam, { note: 'Met in Perth' });
+    await scanQrCode(liam.badgeToken);
+    await typeText('Note', 'Loupes');
+    await app.setAirplaneMode(false);
+
+    await app.resumeApp();
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Met in Perth\nLoupes');
+  });
+
   test('follows an earlier note that arrived while it was being typed', async () => {
     const { app, contacts, liam } = await openScanner({ isOffline: true });
     contacts.addConnection(liam, { note: 'Met in Perth' });
@@ -247,14 +265,43 @@ describe('a pending connection', () => {
 
   test('stays deleted after it syncs', async () => {
     const { app, contacts } = await queueScanWithNote();
-    await pressButton(/Scanned badge/);
-
-    await pressButton('Delete');
-    await pressButton('Delete connection');
+    await deleteRow(/Scanned badge/);
     await app.setAirplaneMode(false);
 
     expect(screen.getByText('No connections yet')).toBeVisible();
     expect(contacts.connections).toEqual([]);
+  });
+
+  test('stays deleted when its scan is rejected', async () => {
+    const { app, liam } = await queueScanWithNote();
+    liam.status = 'cancelled';
+    await deleteRow(/Scanned badge/);
+
+    await app.setAirplaneMode(false);
+
+    expect(screen.getByText('No connections yet')).toBeVisible();
+  });
+
+  test('is deleted without an earlier connection that the phone could not show', async () => {
+    const { app, contacts, liam } = await queueScanWithNote();
+    contacts.addConnection(liam, { note: 'Met in Perth', createdAt: toSydneyInstant('08:00') });
+    await deleteRow(/Scanned badge/);
+
+    await app.setAirplaneMode(false);
+
+    expect(contacts.connections).toMatchObject([{ note: expect.stringContaining('Met in Perth') }]);
+  });
+
+  test('keeps both notes whole when they exceed 500 characters together', async () => {
+    const { app, contacts, liam } = await queueScanWithNote();
+    contacts.addConnection(liam, { note: 'x'.repeat(500) });
+
+    await app.setAirplaneMode(false);
+
+    expect(contacts.connections).toMatchObject([{ note: 'x'.repeat(500) }]);
+    expect(screen.getByRole('button', { name: /Scanned badge/ })).toHaveTextContent(
+      /You already have a note on Liam Walsh.*Loupes/,
+    );
   });
 
   test('is counted on Home', async () => {
@@ -402,10 +449,7 @@ describe('Connections', () => {
   test('hides a connection deleted offline, then deletes it on the server', async () => {
     const { app, contacts } = await openList();
     await app.setAirplaneMode(true);
-    await pressButton(/Liam Walsh/);
-
-    await pressButton('Delete');
-    await pressButton('Delete connection');
+    await deleteRow(/Liam Walsh/);
     expect(screen.queryByText('Liam Walsh')).toBeNull();
     await app.setAirplaneMode(false);
 

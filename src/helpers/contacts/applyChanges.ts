@@ -1,5 +1,6 @@
 import { type Contact, createScanContact } from './contact';
 import type { ConnectionEdit, LeadEdit, QueuedChange, ScanChange } from './contactChange';
+import { mergeNote } from './mergeNote';
 
 /** Returns `storedContacts` as they will be once `changes` are sent, newest first. */
 export function applyChanges(storedContacts: Contact[], changes: QueuedChange[]): Contact[] {
@@ -31,5 +32,9 @@ function applyEdit(contact: Contact, change: ScanChange | ConnectionEdit | LeadE
 
   // A connection's private note is separate from the note on its lead.
   if (change.kind === 'editLead') return contact.isNoteShared ? { ...edited, note: change.note } : edited;
-  return { ...edited, note: change.note, isNoteShared: !change.isNotePrivate };
+  const note =
+    change.kind === 'scan'
+      ? mergeNote({ baseNote: change.baseNote ?? '', editedNote: change.note, storedNote: contact.note })
+      : change.note;
+  return { ...edited, note, isNoteShared: !change.isNotePrivate };
 }

@@ -34,6 +34,8 @@ export interface ConnectionEdit extends BaseChange {
 
 export interface ConnectionDeletion extends BaseChange {
   kind: 'deleteConnection';
+  /** Set when the user deleted an unresolved scan. `contactId` is then its badge hash. */
+  scannedAt?: string;
 }
 
 export interface LeadEdit extends BaseChange, ContactEdit {

@@ -25,13 +25,21 @@ describe('listConnectionContacts', () => {
   test('merges the pending scans of one badge, keeping the first time and the latest note', () => {
     const queue = toQueue(
       createScanChange({ note: 'First', occurredAt: toSydneyInstant('09:00') }),
-      createScanChange({ note: 'Second', occurredAt: toSydneyInstant('10:00') }),
+      createScanChange({ baseNote: 'First', note: 'Second', occurredAt: toSydneyInstant('10:00') }),
       createScanChange({ occurredAt: toSydneyInstant('11:00') }),
     );
 
     expect(listConnectionContacts([], [], queue)).toMatchObject([
       { note: 'Second', createdAt: Date.parse(toSydneyInstant('09:00')) },
     ]);
+  });
+
+  test('shows a stored note above a pending one that was typed without it', () => {
+    const queue = toQueue(createScanChange({ note: 'New' }));
+
+    const contacts = listConnectionContacts([createConnection({ note: 'Old' })], [], queue);
+
+    expect(contacts).toMatchObject([{ note: 'Old\nNew' }]);
   });
 
   test('lists a badge scanned again after its deletion as a new pending scan', () => {
@@ -124,14 +132,9 @@ describe('mergeNote', () => {
       'Old',
     ],
     [
-      'truncates the earlier text to fit',
-      { baseNote: '', editedNote: 'x'.repeat(497), storedNote: '🦷🦷🦷' },
-      `🦷🦷\n${'x'.repeat(497)}`,
-    ],
-    [
-      'keeps an edit of 500 characters whole',
+      'truncates neither note when their sum is too long',
       { baseNote: '', editedNote: 'x'.repeat(500), storedNote: 'Old' },
-      'x'.repeat(500),
+      `Old\n${'x'.repeat(500)}`,
     ],
   ] as const;
 

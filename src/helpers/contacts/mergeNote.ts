@@ -9,7 +9,7 @@ interface NoteVersions {
 
 /**
  * Returns the note to store. A repeat scan shows no earlier note until the server resolves it, so
- * `editedNote` replaces only `baseNote`, and any other stored text stays above it as far as it fits.
+ * `editedNote` replaces only `baseNote`, and any other stored text stays above it.
  * Merging the result again changes nothing, which makes a retry safe.
  */
 export function mergeNote({ baseNote, editedNote, storedNote }: NoteVersions): string {
@@ -19,7 +19,5 @@ export function mergeNote({ baseNote, editedNote, storedNote }: NoteVersions): s
   const baseSuffix = `\n${baseNote}`;
   const earlierText = storedNote.endsWith(baseSuffix) ? storedNote.slice(0, -baseSuffix.length) : storedNote;
   if (editedNote === '') return earlierText;
-
-  const availableLength = Math.max(MAX_NOTE_LENGTH - Array.from(`\n${editedNote}`).length, 0);
-  return `${Array.from(earlierText).slice(0, availableLength).join('')}\n${editedNote}`.trim();
+  return `${earlierText}\n${editedNote}`.trim();
 }

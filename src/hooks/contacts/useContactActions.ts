@@ -43,7 +43,8 @@ export function useContactActions(contact: Contact): ContactActions {
     canRate: exhibitorId !== null && isLead(contact),
     saveNote,
     saveRating,
-    deleteConnection: () => enqueueChange({ kind: 'deleteConnection', ...target }),
+    deleteConnection: () =>
+      enqueueChange({ kind: 'deleteConnection', ...target, scannedAt: unresolvedScan?.occurredAt }),
   };
 }
 

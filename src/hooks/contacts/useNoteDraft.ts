@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { mergeNote } from '@/helpers/contacts/mergeNote';
 import { useAppScope } from '@/providers/contexts';
 
 export interface NoteDraft {
@@ -11,27 +10,32 @@ export interface NoteDraft {
   saveDraft: () => Promise<boolean>;
 }
 
+type SaveNote = (note: string) => Promise<boolean>;
+
 /** Follows `storedNote` until the user types. Typed text is also saved on unmount and when the app leaves the foreground. */
-export function useNoteDraft(storedNote: string, saveNote: (note: string) => Promise<boolean>): NoteDraft {
+export function useNoteDraft(storedNote: string, saveNote: SaveNote): NoteDraft {
   const { deviceStore } = useAppScope();
   const [typedText, setTypedText] = useState<string | null>(null);
   const text = typedText ?? storedNote;
-  /** The text before the first unsaved keystroke. Null while there is nothing to save. */
-  const baseNoteRef = useRef<string | null>(null);
+  /**
+   * The arguments at the first unsaved keystroke, or null while there is nothing to save. An edit that
+   * starts on a pending scan is saved as one, so it is merged with a note that arrives during typing.
+   */
+  const editRef = useRef<{ baseNote: string; saveNote: SaveNote } | null>(null);
 
   function changeText(newText: string): void {
-    if (baseNoteRef.current === null) baseNoteRef.current = text.trim();
+    if (!editRef.current) editRef.current = { baseNote: text.trim(), saveNote };
     setTypedText(newText);
   }
 
   async function saveDraft(): Promise<boolean> {
-    const baseNote = baseNoteRef.current;
-    if (baseNote === null) return true;
-    baseNoteRef.current = null;
+    const edit = editRef.current;
+    if (!edit) return true;
 
-    const note = mergeNote({ baseNote, editedNote: text.trim(), storedNote });
-    const isSaved = note === storedNote || (await saveNote(note));
-    if (!isSaved) baseNoteRef.current = baseNote;
+    editRef.current = null;
+    const isSaved = text.trim() === edit.baseNote || (await edit.saveNote(text.trim()));
+    if (!isSaved) editRef.current = edit;
+    if (!editRef.current) setTypedText(null);
     return isSaved;
   }
 

@@ -48,6 +48,8 @@ export const connections = {
   noteIsPrivate: 'Only you see this note.',
   noteIsShared: 'Your team sees this note.',
   noteLength: '{{length}}/{{maxLength}}',
+  notesTooLong:
+    'You already have a note on {{name}}, and the two don’t fit in {{maxLength}} characters. Shorten that note, then send this one again.',
   delete: 'Delete',
   deleteTitle: 'Delete this connection?',
   deleteMessage: 'Their details and your note are removed from your connections. They aren’t told.',

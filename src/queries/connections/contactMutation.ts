@@ -1,8 +1,8 @@
-import { validate as isUuid } from 'uuid';
-
 import { deleteConnection, patchConnection, postConnection } from '@/api/connections';
+import { ApiError } from '@/api/errors';
 import { patchLead } from '@/api/leads';
 import { upsertById } from '@/helpers/collections/upsertById';
+import { findDeletedConnectionId } from '@/helpers/connections/findDeletedConnectionId';
 import { getConnectionNote } from '@/helpers/contacts/contact';
 import type {
   ConnectionDeletion,
@@ -11,13 +11,14 @@ import type {
   LeadEdit,
   ScanChange,
 } from '@/helpers/contacts/contactChange';
-import { mergeNote } from '@/helpers/contacts/mergeNote';
+import { MAX_NOTE_LENGTH, mergeNote } from '@/helpers/contacts/mergeNote';
 import { addScannedLead, copySharedNote } from '@/helpers/leads/leadUpdates';
+import { t } from '@/i18n';
 import type { Connection, Lead } from '@/types/contacts';
 
-import { createConnectionsQuery } from './connectionsQuery';
 import { createLeadsQuery } from '../leads/leadsQuery';
 import type { MutationContext, MutationDefinition } from '../mutationDefinition';
+import { createConnectionsQuery } from './connectionsQuery';
 
 /** Every write to connections and leads. They share a resource because a note belongs to both. */
 export const contactMutation: MutationDefinition<ContactChange> = {
@@ -25,6 +26,8 @@ export const contactMutation: MutationDefinition<ContactChange> = {
   resource: 'contacts',
   // A rejected scan stays in the list with its note, because the user may be unable to repeat it.
   isResendable: ({ kind }) => kind === 'scan',
+  supersedesRejection: ({ kind, contactId }, rejected) =>
+    kind === 'deleteConnection' && contactId === rejected.contactId,
   sendMutation(context, change) {
     switch (change.kind) {
       case 'scan':
@@ -55,6 +58,7 @@ async function sendScan(context: MutationContext, scan: ScanChange): Promise<voi
       editedNote: note,
       storedNote: getConnectionNote(connection, lead),
     });
+    requireNoteWithinLimit(mergedNote, connection);
     await sendConnectionEdit(context, {
       eventId,
       exhibitorId,
@@ -69,6 +73,13 @@ async function sendScan(context: MutationContext, scan: ScanChange): Promise<voi
   }
 }
 
+/** Rejects the scan as the server would, with a message that names the cause. Both notes are kept whole. */
+function requireNoteWithinLimit(mergedNote: string, { name }: Connection): void {
+  if (Array.from(mergedNote).length <= MAX_NOTE_LENGTH) return;
+  const message = t('connections.notesTooLong', { name, maxLength: MAX_NOTE_LENGTH });
+  throw new ApiError(422, { code: 'validation_failed', message });
+}
+
 async function sendConnectionEdit(
   context: MutationContext,
   { exhibitorId, contactId, note, isNotePrivate }: Omit<ConnectionEdit, 'kind'>,
@@ -78,17 +89,12 @@ async function sendConnectionEdit(
   await updateLeads(context, exhibitorId, (leads) => copySharedNote(leads, connection, new Date()));
 }
 
-async function sendConnectionDeletion(
-  context: MutationContext,
-  { eventId, contactId }: ConnectionDeletion,
-): Promise<void> {
-  const query = createConnectionsQuery(context, eventId);
-  // A connection deleted while pending has a badge hash as `contactId`. Its scan has been sent by now.
-  const connectionId = isUuid(contactId)
-    ? contactId
-    : context.queryClient
-        .getQueryData(query.queryKey)
-        ?.find(({ badgeHashes }) => badgeHashes.includes(contactId))?.id;
+async function sendConnectionDeletion(context: MutationContext, deletion: ConnectionDeletion): Promise<void> {
+  const query = createConnectionsQuery(context, deletion.eventId);
+  const connectionId = findDeletedConnectionId(
+    context.queryClient.getQueryData(query.queryKey) ?? [],
+    deletion,
+  );
   if (!connectionId) return;
 
   await deleteConnection(context.api, connectionId);

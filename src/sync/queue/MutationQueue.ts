@@ -116,7 +116,12 @@ export class MutationQueue {
     }
   }
 
-  private async markAcknowledged({ id }: QueuedMutation): Promise<void> {
+  private async markAcknowledged({ id, type, payload }: QueuedMutation): Promise<void> {
+    const definition = this.definitionsByType.get(type);
+    for (const rejected of this.store.getState().rejected) {
+      if (rejected.type === type && definition?.supersedesRejection?.(payload, rejected.payload))
+        await this.dismissRejection(rejected.id);
+    }
     await this.options.storage.removeMutation(id);
     this.store.setState(({ pending }) => ({ pending: omitMutation(pending, id) }));
   }
