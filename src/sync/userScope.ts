@@ -1,7 +1,7 @@
 import { createApiClient } from '@/api/client';
 import { isRequestError } from '@/api/errors';
 import { restoreSyncTimes } from '@/queries/content/contentRevisions';
-import { findTodaysEventId } from '@/queries/events/findTodaysEventId';
+import { findTodaysEventId } from '@/queries/events/ownEvents';
 import type { MutationContext } from '@/queries/mutationDefinition';
 import type { DeviceServices } from '@/services/deviceServices';
 import { type DoorStore, loadDoorStore } from '@/stores/kiosk/doorStore';

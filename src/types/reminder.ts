@@ -1,7 +1,8 @@
-/** The item that a tap on a notification opens. Without `sessionId` it opens My Schedule. */
+/** The item that a tap on a notification opens. Without either id it opens My Schedule. */
 export interface NotificationTarget {
   eventId: string;
   sessionId: string | null;
+  meetingId?: string;
 }
 
 export interface Reminder {

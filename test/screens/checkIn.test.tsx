@@ -113,12 +113,12 @@ describe('check-in by location', () => {
     expect(registration.status).toBe('registered');
   });
 
-  test('reports no fix after a timeout of ten seconds', async () => {
+  test('reports no fix after a timeout of 20 seconds', async () => {
     const { app } = await openCheckIn();
     jest.spyOn(app.device.location, 'getPosition').mockReturnValue(new Promise(() => {}));
 
     await pressButton('Check in');
-    await advanceTime(10_000);
+    await advanceTime(20_000);
 
     expect(screen.getByText(/We couldn’t find your location/)).toBeVisible();
   });

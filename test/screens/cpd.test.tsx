@@ -48,6 +48,15 @@ describe('Session Detail', () => {
     expect(screen.getByText('0.5 CPD hours earned')).toBeVisible();
   });
 
+  test('leads to the badge on the day of the session', async () => {
+    const { app } = createApp();
+    await app.launchSignedIn(`/sessions/${app.data.addSession().id}`);
+
+    await pressButton('Show badge');
+
+    expect(screen.getByLabelText('Badge QR code')).toBeVisible();
+  });
+
   test('says how to earn the hours of a session that was not attended', async () => {
     const { app } = createApp();
 

@@ -246,7 +246,7 @@ describe.each([
     await app.restartApp(url);
 
     expect(screen.getByText(name)).toBeVisible();
-    expect(screen.getByText('You’re offline. Last updated 9:00 am')).toBeVisible();
+    expect(screen.getByText('You’re offline. Last updated 9:00 am Sydney time')).toBeVisible();
   });
 
   test('shows the empty state', async () => {

@@ -88,6 +88,16 @@ describe('access', () => {
     expect(app.device.display.isKeptAwake).toBe(true);
   });
 
+  test('the scan button on Home checks people in', async () => {
+    const app = new KioskApp();
+    await app.launchSignedIn();
+
+    await pressButton('Scan a badge');
+    await scanQrCode(app.liam.badgeToken);
+
+    expect(app.liam.status).toBe('checkedIn');
+  });
+
   test('an attendee has no kiosk row on Home', async () => {
     await new TestApp().launchSignedIn();
 
@@ -498,6 +508,26 @@ describe('room doors', () => {
     expect(app.api.checkIns.doorScans).toMatchObject([
       { registrationId: app.liam.id, sessionId: app.composites.id },
     ]);
+  });
+
+  test('can be chosen offline at an event that was never opened', async () => {
+    const app = new KioskApp();
+    await app.launchApp();
+    await signInAs(app.data.user.email);
+    await app.setAirplaneMode(true);
+
+    await app.restartApp('/kiosk/door');
+
+    expect(screen.getByText('Composites')).toBeVisible();
+  });
+
+  test('the session prompt appears when the session is deleted', async () => {
+    const app = await openCompositesDoor();
+    app.data.sessions = [app.implants];
+
+    await app.resumeApp();
+
+    expect(screen.getByText(SESSION_PROMPT)).toBeVisible();
   });
 
   test('the chosen session and its count outlive a restart', async () => {

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTimeRange, toSydneyInstant } from '../factories';
-import { advanceTime, pressButton, pressElement, pressRadio, pressSegment } from '../interactions';
+import {
+  advanceTime,
+  pressButton,
+  pressElement,
+  pressRadio,
+  pressSegment,
+  runAndSettle,
+} from '../interactions';
 import { TestApp } from '../TestApp';
 
 const SLOT_TIME = createTimeRange('12:30', '12:45');
@@ -24,11 +31,11 @@ function createStaffApp() {
   return { app, exhibitor, slot };
 }
 
-async function launchWithBooking() {
+async function launchWithBooking(initialUrl = '/schedule') {
   const { app, slot, registration } = createAttendeeApp();
   app.device.notifications.permission = 'granted';
   app.api.meetings.bookSlot(slot, registration);
-  await app.launchSignedIn('/schedule');
+  await app.launchSignedIn(initialUrl);
   return { app, slot };
 }
 
@@ -168,6 +175,25 @@ describe('booking', () => {
   });
 });
 
+describe("the meeting's own screen", () => {
+  test('opens from its reminder', async () => {
+    const { app } = await launchWithBooking('/');
+    const [reminder] = await app.device.notifications.listReminders();
+
+    await runAndSettle(() => app.device.notifications.tapNotification(reminder!.target));
+
+    expect(screen.getByRole('heading', { name: 'Acacia Imaging' })).toBeVisible();
+  });
+
+  test('opens from "Up next" on Home', async () => {
+    await launchWithBooking('/');
+
+    await pressButton(/^Up next/);
+
+    expect(screen.getByRole('heading', { name: 'Acacia Imaging' })).toBeVisible();
+  });
+});
+
 describe('cancellation by the attendee', () => {
   test('the swipe action frees the slot and removes the reminder after confirmation', async () => {
     const { app, slot } = await launchWithBooking();
@@ -242,6 +268,17 @@ describe('notices', () => {
     expect(screen.queryByText('Meeting cancelled')).toBeNull();
   });
 
+  test("the cancellation of the user's own registration shows no notice", async () => {
+    const { app, slot } = await launchWithBooking('/settings');
+    app.api.meetings.deleteSlot(slot);
+
+    await pressButton('Cancel registration');
+    await pressButton('Yes, cancel it');
+    await app.resumeApp();
+
+    expect(screen.queryByText('Meeting cancelled')).toBeNull();
+  });
+
   test("a sync that ends before the response to the user's own cancellation leaves no notice", async () => {
     const { app } = await launchWithBooking();
     await pressSwipeAction();
@@ -280,7 +317,7 @@ describe('calendar files', () => {
     app.data.addStarredSession();
     await app.launchSignedIn(`/sessions/${app.data.addSession({ title: 'Composites' }).id}`);
 
-    await pressButton('Add to calendar');
+    await pressButton('Share as a calendar file');
 
     expect(app.device.sharing.documents[0]?.content.match(/^SUMMARY:.*/gm)).toEqual(['SUMMARY:Composites']);
   });

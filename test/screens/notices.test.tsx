@@ -96,6 +96,20 @@ describe('Moved session', () => {
     expect(getNotice()).toHaveTextContent(/Session moved/);
   });
 
+  test('a star that is still queued gets the new reminder and the notice', async () => {
+    const app = new TestApp();
+    const session = app.data.addSession({ title: 'Composites' });
+    await app.launchSignedIn('/program');
+    app.api.setErrorResponse({ status: 503, body: '', requestPattern: /PUT \/schedule/ });
+    await pressButton('Add Composites to My Schedule');
+
+    moveToAfternoon(session);
+    await announceContentChange(app);
+
+    expect(await app.listReminderTimes()).toEqual([toSydneyInstant('13:50')]);
+    expect(getNotice()).toHaveTextContent(/Session moved/);
+  });
+
   test('a session that is not starred gives no notice', async () => {
     const app = new TestApp();
     const session = app.data.addSession();

@@ -102,7 +102,7 @@ describe('Program', () => {
     await app.restartApp('/program');
 
     expect(listTitles()).toHaveLength(2);
-    expect(screen.getByText('You’re offline. Last updated 9:00 am')).toBeVisible();
+    expect(screen.getByText('You’re offline. Last updated 9:00 am Sydney time')).toBeVisible();
   });
 
   test('a failed first load can be retried', async () => {

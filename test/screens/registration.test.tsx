@@ -74,6 +74,14 @@ describe('Registration', () => {
     expect(screen.getByLabelText('Badge QR code')).toBeVisible();
   });
 
+  test('the form says that it needs a connection before anything is typed', async () => {
+    const app = await openForm();
+
+    await app.setAirplaneMode(true);
+
+    expect(screen.getByText(/needs an internet connection/)).toBeVisible();
+  });
+
   test('a failed request keeps the typed values', async () => {
     const app = await openForm();
     await fillForm();

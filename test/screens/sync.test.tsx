@@ -126,7 +126,7 @@ describe('Content sync', () => {
 
     await app.restartApp('/program');
 
-    expect(screen.getByText('You’re offline. Last updated 9:30 am')).toBeVisible();
+    expect(screen.getByText('You’re offline. Last updated 9:30 am Sydney time')).toBeVisible();
   });
 
   test('a change that could not be stored is synced again after a restart', async () => {
@@ -230,6 +230,34 @@ describe('Content sync', () => {
     await announceContentChange(app, app.data.addEvent({ name: 'Brisbane Dental Expo' }));
 
     expect(screen.getByText('Brisbane Dental Expo')).toBeVisible();
+  });
+});
+
+describe('Offline preload', () => {
+  test.each([
+    ['/connections', 'No connections yet'],
+    ['/cpd', 'No CPD hours yet'],
+  ])('%s works offline when only the Badge has been opened', async (url, expectedText) => {
+    const { app } = await launchAppWithStar('/badge');
+    await app.setAirplaneMode(true);
+
+    await app.restartApp(url);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test('a registered event stays current while another is selected', async () => {
+    const app = new TestApp();
+    const otherEvent = app.data.addEvent();
+    app.data.addRegistration({ eventId: otherEvent.id });
+    await app.launchSignedIn();
+
+    app.data.addSession({ eventId: otherEvent.id, title: 'Aligners' });
+    await announceContentChange(app, otherEvent);
+    await app.setAirplaneMode(true);
+    await app.restartApp('/program');
+
+    expect(screen.getByText('Aligners')).toBeVisible();
   });
 });
 

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { RequestStatusBanner } from '@/components/ui/RequestStatusBanner';
 import { useAccountDeletion } from '@/hooks/account/useAccountDeletion';
 import { t } from '@/i18n';
 
@@ -29,12 +30,12 @@ export function DeleteAccountRow(): ReactNode {
         confirmLabel={t('account.deleteConfirm')}
         cancelLabel={t(isDeleting ? 'common.close' : 'account.keep')}
         isLoading={isDeleting}
-        errorMessage={errorMessage}
         onConfirm={deleteAccount}
         onClose={() => setIsConfirming(false)}
       >
         <Banner icon="people" message={t('account.sharedDetails')} />
         <CpdExportOffer />
+        <RequestStatusBanner offlineMessage={t('account.deleteOffline')} errorMessage={errorMessage} />
       </ConfirmSheet>
     </>
   );

@@ -1,11 +1,11 @@
-import { router, Stack } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { getEventPhase } from '@/helpers/events/eventDates';
 import { useNow } from '@/hooks/device/useDeviceState';
 import { useEvents } from '@/hooks/events/useEvents';
 import { t } from '@/i18n';
-import { LARGE_HEADER_TITLE_STYLE } from '@/tokens/typography';
 
 import { EventCard } from './EventCard';
 import { IconButton } from '../ui/IconButton';
@@ -23,9 +23,7 @@ export function EventPickerScreen(): ReactNode {
 
   return (
     <>
-      <Stack.Screen options={{ headerTitleAlign: 'left', headerTitleStyle: LARGE_HEADER_TITLE_STYLE }} />
       <ScreenHeader
-        title={t('events.title')}
         trailing={
           <IconButton icon="settings" label={t('settings.title')} onPress={() => router.push('/settings')} />
         }
@@ -34,6 +32,11 @@ export function EventPickerScreen(): ReactNode {
         items={upcomingEvents}
         loadState={loadState}
         keyExtractor={({ id }) => id}
+        header={
+          <AppText role="heading" variant="title">
+            {t('events.title')}
+          </AppText>
+        }
         renderItem={({ item }) => <EventCard event={item} />}
         emptyView={
           <StatusView icon="calendar" title={t('events.emptyTitle')} message={t('events.emptyMessage')} />

@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { KioskHomeCard } from '@/components/kiosk/KioskHomeCard';
 import { useEvent } from '@/providers/contexts';
 import { CITY_GRADIENTS } from '@/tokens/colors';
 
+import { ExhibitorStaffCard } from './ExhibitorStaffCard';
 import { HighlightCard } from './HighlightCard';
 import { HomeHeader } from './HomeHeader';
 import { ProgramTile, ScheduleTile } from './PlanningTiles';
@@ -12,16 +14,13 @@ import { CheckInTile } from '../checkIn/CheckInTile';
 import { ConnectionsHomeRow } from '../connections/ConnectionsHomeRow';
 import { CpdHomeRow } from '../cpd/CpdHomeRow';
 import { ExhibitorsTile } from '../exhibitors/ExhibitorsTile';
-import { KioskHomeRow } from '../kiosk/KioskHomeRow';
-import { LeadsHomeRow } from '../leads/LeadsHomeRow';
-import { MeetingsHomeRow } from '../meetings/MeetingsHomeRow';
 import { SpeakersTile } from '../speakers/SpeakersTile';
 import { SponsorsTile } from '../sponsors/SponsorsTile';
-import { VotingTile } from '../voting/VotingTile';
 import { GradientBackdrop } from '../ui/GradientBackdrop';
 import { LightStatusBar } from '../ui/LightStatusBar';
 import { RowGroup } from '../ui/RowGroup';
 import { TopInset } from '../ui/TopInset';
+import { VotingTile } from '../voting/VotingTile';
 
 export function HomeScreen(): ReactNode {
   const gradient = CITY_GRADIENTS[useEvent().city];
@@ -40,6 +39,8 @@ export function HomeScreen(): ReactNode {
           <HomeHeader />
         </View>
         <View className="-mt-10 gap-3 px-4 pb-4">
+          <KioskHomeCard />
+          <ExhibitorStaffCard />
           <HighlightCard />
           <View className="flex-row flex-wrap gap-2">
             <ProgramTile />
@@ -54,9 +55,6 @@ export function HomeScreen(): ReactNode {
           <RowGroup>
             <CpdHomeRow />
             <ConnectionsHomeRow />
-            <LeadsHomeRow />
-            <MeetingsHomeRow />
-            <KioskHomeRow />
           </RowGroup>
         </View>
       </ScrollView>

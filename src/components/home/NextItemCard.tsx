@@ -26,7 +26,9 @@ export function NextItemCard({ item }: { item: ScheduleItem }): ReactNode {
   return (
     <Card>
       <Touchable
-        onPress={() => router.navigate(item.sessionId ? `/sessions/${item.sessionId}` : '/schedule')}
+        onPress={() =>
+          router.navigate(item.sessionId ? `/sessions/${item.sessionId}` : `/meetings/${item.id}`)
+        }
         className="gap-1.5 p-4"
       >
         <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { formatRosterStatus } from '@/helpers/kiosk/kioskText';
-import { useStaffRole } from '@/hooks/auth/useCurrentUser';
 import { useCheckInPhase } from '@/hooks/checkIn/useCheckInPhase';
 import { useNow } from '@/hooks/device/useDeviceState';
+import { useIsKioskStaff } from '@/hooks/kiosk/useIsKioskStaff';
 import { useQueuedScans } from '@/hooks/kiosk/useQueuedScans';
 import { useRoster } from '@/hooks/kiosk/useRoster';
 import { t } from '@/i18n';
@@ -18,7 +18,7 @@ import { StatusView } from '../ui/StatusView';
 
 /** Shows `children` only when the server would accept a scan: to kiosk staff, on an event day. */
 export function KioskGuard({ children }: { children: ReactNode }): ReactNode {
-  const isKioskStaff = useStaffRole()?.role === 'kioskStaff';
+  const isKioskStaff = useIsKioskStaff();
   const phase = useCheckInPhase();
 
   if (!isKioskStaff) {

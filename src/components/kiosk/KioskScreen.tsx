@@ -19,7 +19,7 @@ import { IconButton } from '../ui/IconButton';
 import { Touchable } from '../ui/Touchable';
 
 /** A native header does not limit a custom title to the space between its buttons. */
-const HEADER_BUTTONS_WIDTH = 176;
+const HEADER_BUTTONS_WIDTH = 208;
 
 export function KioskScreen(): ReactNode {
   return (

@@ -4,19 +4,13 @@ import type { ReactNode } from 'react';
 import { countLeads } from '@/helpers/leads/leadList';
 import { useLeads } from '@/hooks/contacts/useContacts';
 import { useNow } from '@/hooks/device/useDeviceState';
-import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
 import { t } from '@/i18n';
 import { useEvent } from '@/providers/contexts';
 
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
-export function LeadsHomeRow(): ReactNode {
-  const exhibitorId = useOwnExhibitorId();
-  return exhibitorId ? <TeamLeadsRow exhibitorId={exhibitorId} /> : null;
-}
-
-function TeamLeadsRow({ exhibitorId }: { exhibitorId: string }): ReactNode {
+export function LeadsHomeRow({ exhibitorId }: { exhibitorId: string }): ReactNode {
   const { todayCount, eventCount } = countLeads(useLeads(exhibitorId).data, useEvent(), useNow());
   return (
     <ListRow

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { RequestStatusBanner } from '@/components/ui/RequestStatusBanner';
 import { formatBooth } from '@/helpers/exhibitors/formatBooth';
 import type { BookableTime } from '@/helpers/meetings/slots';
 import { useBooking } from '@/hooks/meetings/useBooking';
@@ -7,7 +8,6 @@ import { t } from '@/i18n';
 import type { Exhibitor, Registration } from '@/types/api';
 
 import { MeetingTimeRow } from './MeetingTimeRow';
-import { RequestStatusBanner } from './RequestStatusBanner';
 import { SharedDetails } from '../leads/SharedDetails';
 import { ClashBanner } from '../schedule/ClashBanner';
 import { AppText } from '../ui/AppText';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { RequestStatusBanner } from '@/components/ui/RequestStatusBanner';
 import type { Meeting } from '@/helpers/meetings/slots';
 import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
 import { useMeetingCancellation } from '@/hooks/meetings/useMeetingCancellation';
 import { t } from '@/i18n';
 
 import { MeetingTimeRow } from './MeetingTimeRow';
-import { RequestStatusBanner } from './RequestStatusBanner';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { RowGroup } from '../ui/RowGroup';
 

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { ShareCalendarButton } from '@/components/calendar/ShareCalendarButton';
 import { createItemEntry } from '@/helpers/calendar/calendarEntries';
 import { formatRoleAndCompany } from '@/helpers/meetings/formatRoleAndCompany';
 import { getLengthMinutes, isMeeting, type Meeting } from '@/helpers/meetings/slots';
@@ -18,7 +19,6 @@ import { CancelMeetingSheet } from './CancelMeetingSheet';
 import { ExhibitorCard } from './ExhibitorCard';
 import { MeetingPill } from './MeetingPill';
 import { MeetingTimeRow } from './MeetingTimeRow';
-import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
 import { ClashBanner } from '../schedule/ClashBanner';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
@@ -78,7 +78,10 @@ export function MeetingDetailScreen(): ReactNode {
         )
       }
     >
-      <ScreenHeader background="card" trailing={<AddToCalendarButton entry={createItemEntry(meeting)} />} />
+      <ScreenHeader
+        background="card"
+        trailing={<ShareCalendarButton baseName={meeting.title} entries={[createItemEntry(meeting)]} />}
+      />
       <OfflineBanner loadState={loadState} />
       <RowGroup>
         <MeetingTimeRow

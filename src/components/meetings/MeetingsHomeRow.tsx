@@ -3,19 +3,13 @@ import type { ReactNode } from 'react';
 
 import { isBookable } from '@/helpers/meetings/slots';
 import { useNow } from '@/hooks/device/useDeviceState';
-import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
 import { useSlots } from '@/hooks/meetings/useSlots';
 import { t } from '@/i18n';
 
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
-export function MeetingsHomeRow(): ReactNode {
-  const exhibitorId = useOwnExhibitorId();
-  return exhibitorId ? <TeamMeetingsRow exhibitorId={exhibitorId} /> : null;
-}
-
-function TeamMeetingsRow({ exhibitorId }: { exhibitorId: string }): ReactNode {
+export function MeetingsHomeRow({ exhibitorId }: { exhibitorId: string }): ReactNode {
   const now = useNow();
   const { data: slots } = useSlots(exhibitorId);
   const bookedCount = slots.filter(({ attendee }) => attendee).length;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RequestStatusBanner } from '@/components/ui/RequestStatusBanner';
 import { MS_PER_MINUTE } from '@/constants/time';
 import { formatTime } from '@/helpers/time/formatTime';
 import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
@@ -10,7 +11,6 @@ import { t } from '@/i18n';
 
 import { EventDayControl } from './EventDayControl';
 import { MeetingTimeRow } from './MeetingTimeRow';
-import { RequestStatusBanner } from './RequestStatusBanner';
 import { StaffOnlyView } from '../leads/StaffOnlyView';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { getEventPhase } from '@/helpers/events/eventDates';
 import { type BookableTime, filterByDate, groupByDayPart, listBookableTimes } from '@/helpers/meetings/slots';
-import { formatDay, formatTimeRange } from '@/helpers/time/formatTime';
+import { formatDayHeading, formatTimeRange } from '@/helpers/time/formatTime';
 import { useNow } from '@/hooks/device/useDeviceState';
 import { useDateParam } from '@/hooks/meetings/useDateParam';
 import { useSlots } from '@/hooks/meetings/useSlots';
@@ -66,6 +66,7 @@ export function TimePicker({ exhibitor, registration }: TimePickerProps): ReactN
 
 function OwnMeetings({ exhibitorId }: { exhibitorId: string }): ReactNode {
   const event = useEvent();
+  const now = useNow();
   const items = useScheduleItems().data.filter((item) => item.exhibitorId === exhibitorId);
   if (items.length === 0) return null;
   return (
@@ -76,7 +77,7 @@ function OwnMeetings({ exhibitorId }: { exhibitorId: string }): ReactNode {
             key={item.id}
             leading={<IconTile icon="checkCircle" tone="success" />}
             title={formatTimeRange(event, item)}
-            subtitle={formatDay(event, item.startsAt)}
+            subtitle={formatDayHeading(event, item.startsAt, now)}
             onPress={() => router.push(`/meetings/${item.id}`)}
           />
         ))}

@@ -28,6 +28,7 @@ interface AgendaCardProps extends Pick<
   timeRange: TimeRange;
   title: string;
   subtitle: string;
+  maxSubtitleLines?: number;
   /** `danger` also tints the card. */
   tone: Tone;
   isCancelled: boolean;
@@ -41,6 +42,7 @@ export function AgendaCard({
   timeRange,
   title,
   subtitle,
+  maxSubtitleLines,
   tone,
   isCancelled,
   pills,
@@ -72,7 +74,7 @@ export function AgendaCard({
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="detail" color="secondary" numberOfLines={2}>
+            <AppText variant="detail" color="secondary" numberOfLines={maxSubtitleLines}>
               {subtitle}
             </AppText>
           ) : null}

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ShareCalendarButton } from '@/components/calendar/ShareCalendarButton';
 import { createSessionEntry } from '@/helpers/calendar/calendarEntries';
 import { useContent } from '@/hooks/content/useContent';
 import { useSessionStar } from '@/hooks/schedule/useSessionStar';
@@ -12,7 +13,6 @@ import type { LoadState } from '@/types/loadState';
 import { SessionFacts } from './SessionFacts';
 import { SessionPills } from './SessionPills';
 import { SessionSpeakers } from './SessionSpeakers';
-import { AddToCalendarButton } from '../calendar/AddToCalendarButton';
 import { AttendanceBanner } from '../cpd/AttendanceBanner';
 import { ClashBanner } from '../schedule/ClashBanner';
 import { AppText } from '../ui/AppText';
@@ -72,7 +72,7 @@ function SessionDetail({ session, loadState }: { session: Session; loadState: Lo
     >
       <ScreenHeader
         background="card"
-        trailing={<AddToCalendarButton entry={createSessionEntry(session)} />}
+        trailing={<ShareCalendarButton baseName={session.title} entries={[createSessionEntry(session)]} />}
       />
       <OfflineBanner loadState={loadState} />
       {isCancelled && <Banner icon="cancel" tone="danger" message={t('program.cancelledNotice')} />}

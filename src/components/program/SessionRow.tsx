@@ -16,6 +16,7 @@ export function SessionRow({ session, subtitle }: { session: Session; subtitle: 
       timeRange={session}
       title={session.title}
       subtitle={subtitle}
+      maxSubtitleLines={2}
       tone={STREAM_TONES[session.stream]}
       isCancelled={session.status === 'cancelled'}
       pills={<SessionPills session={session} />}

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
+import { RequestStatusBanner } from '@/components/ui/RequestStatusBanner';
 import { findActiveRegistration } from '@/helpers/registration/findActiveRegistration';
 import { joinDetails } from '@/helpers/text/joinDetails';
 import { formatEventDates } from '@/helpers/time/formatTime';
@@ -15,7 +16,7 @@ import type { Event } from '@/types/api';
 
 import { RegistrationFields } from './RegistrationFields';
 import { AppText } from '../ui/AppText';
-import { Banner, ErrorBanner } from '../ui/Banner';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { MissingItem } from '../ui/MissingItem';
@@ -69,7 +70,7 @@ function RegistrationForm({ event, mode }: { event: Event; mode: RegistrationMod
     <ScrollFrame
       footer={
         <>
-          <ErrorBanner message={form.errorMessage} />
+          <RequestStatusBanner offlineMessage={t('registration.offline')} errorMessage={form.errorMessage} />
           <Button
             label={t(isEditing ? 'registration.save' : 'registration.submit')}
             isLoading={form.isSubmitting}

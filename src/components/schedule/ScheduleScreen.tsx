@@ -2,23 +2,26 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ShareCalendarButton } from '@/components/calendar/ShareCalendarButton';
+import { createItemEntry } from '@/helpers/calendar/calendarEntries';
 import { isMeeting } from '@/helpers/meetings/slots';
 import { findClashingItemIds } from '@/helpers/schedule/clashes';
 import { getItemKey } from '@/helpers/schedule/scheduleItems';
 import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 import { useScheduleItems } from '@/hooks/schedule/useScheduleItems';
 import { t } from '@/i18n';
+import { useEvent } from '@/providers/contexts';
 
 import { MeetingRow } from './MeetingRow';
 import { ReminderBanner } from './ReminderBanner';
 import { StarredSessionRow } from './StarredSessionRow';
-import { ShareScheduleButton } from '../calendar/ShareScheduleButton';
 import { DayHeading } from '../program/DayHeading';
 import { ListFrame } from '../ui/ListFrame';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { StatusView } from '../ui/StatusView';
 
 export function ScheduleScreen(): ReactNode {
+  const event = useEvent();
   const { data: items, loadState } = useScheduleItems();
   const permission = useNotificationPermission();
   const clashingIds = findClashingItemIds(items);
@@ -27,7 +30,11 @@ export function ScheduleScreen(): ReactNode {
     <>
       <ScreenHeader
         title={t('schedule.title')}
-        trailing={items.length > 0 && <ShareScheduleButton items={items} />}
+        trailing={
+          items.length > 0 && (
+            <ShareCalendarButton baseName={`${event.slug}-schedule`} entries={items.map(createItemEntry)} />
+          )
+        }
       />
       <ListFrame
         items={items}

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { useCancelRegistration } from '@/hooks/registration/useCancelRegistration';
-import { formatFullName } from '@/helpers/text/names';
 import { joinDetails } from '@/helpers/text/joinDetails';
+import { formatFullName } from '@/helpers/text/names';
+import { useCancelRegistration } from '@/hooks/registration/useCancelRegistration';
 import { t } from '@/i18n';
 import type { Event, Registration } from '@/types/api';
 
@@ -21,7 +21,7 @@ export function RegistrationSettings({
   registration: Registration;
 }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
-  const { cancelRegistration, isCancelling, errorMessage } = useCancelRegistration(registration.id);
+  const { cancelRegistration, isCancelling, errorMessage } = useCancelRegistration(registration);
 
   return (
     <Section title={event.name}>

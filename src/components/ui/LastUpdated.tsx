@@ -1,7 +1,7 @@
 import { type ReactNode, use } from 'react';
 
 import { getDeviceZone } from '@/helpers/time/eventTime';
-import { formatRelativeToDay } from '@/helpers/time/formatTime';
+import { appendZoneLabel, formatRelativeToDay } from '@/helpers/time/formatTime';
 import { useIsOnline, useNow } from '@/hooks/device/useDeviceState';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { t } from '@/i18n';
@@ -19,10 +19,15 @@ interface LastUpdatedProps {
 
 function useLastUpdatedText({ updatedAt }: LoadState): string | null {
   const now = useNow();
-  const zone = use(EventContext) ?? getDeviceZone(updatedAt);
-  return updatedAt === 0
-    ? null
-    : t('common.lastUpdated', { time: formatRelativeToDay(zone, updatedAt, now) });
+  const event = use(EventContext);
+  if (updatedAt === 0) return null;
+
+  // A no-break space keeps "am" on the line of its time.
+  const time = formatRelativeToDay(event ?? getDeviceZone(updatedAt), updatedAt, now).replace(
+    / (?=[ap]m$)/,
+    '\u00a0',
+  );
+  return t('common.lastUpdated', { time: event ? appendZoneLabel(time, event, updatedAt) : time });
 }
 
 export function LastUpdated({

@@ -3,9 +3,9 @@ import { t } from '@/i18n';
 import type { Event, ScheduleItem } from '@/types/api';
 import type { Reminder } from '@/types/reminder';
 
-import { getItemKey } from './scheduleItems';
+import { createNotificationTarget, getItemKey } from './scheduleItems';
 import { joinDetails } from '../text/joinDetails';
-import { formatTime, formatZoneLabel } from '../time/formatTime';
+import { appendZoneLabel, formatTime } from '../time/formatTime';
 import { sortByStartTime } from '../time/timeRange';
 
 // iOS keeps at most 64 pending local notifications.
@@ -42,14 +42,12 @@ export function isSameReminder(first: Reminder, second: Reminder): boolean {
 }
 
 function createReminder(item: ScheduleItem, event: Event, triggersAt: number): Reminder {
-  const time = [formatTime(event, item.startsAt), formatZoneLabel(event, item.startsAt)]
-    .filter(Boolean)
-    .join(' ');
+  const time = appendZoneLabel(formatTime(event, item.startsAt), event, item.startsAt);
   return {
     id: getItemKey(item),
     triggersAt,
     title: item.title,
     body: joinDetails(t('schedule.reminderBody', { time }), item.location),
-    target: { eventId: item.eventId, sessionId: item.sessionId },
+    target: createNotificationTarget(item),
   };
 }

@@ -1,4 +1,5 @@
 import type { Event, ScheduleItem, Session } from '@/types/api';
+import type { NotificationTarget } from '@/types/reminder';
 
 import { getLocalDate } from '../time/eventTime';
 import { hasEnded, hasStarted, sortByStartTime } from '../time/timeRange';
@@ -12,6 +13,10 @@ export interface StarChange {
 /** Unlike `id`, the key of a star is the same before and after the server has stored it. */
 export function getItemKey(item: ScheduleItem): string {
   return item.sessionId ?? item.id;
+}
+
+export function createNotificationTarget({ id, eventId, sessionId }: ScheduleItem): NotificationTarget {
+  return sessionId ? { eventId, sessionId } : { eventId, sessionId, meetingId: id };
 }
 
 export function createProvisionalItem(session: Session, userId: string, now: Date): ScheduleItem {

@@ -52,6 +52,12 @@ export function formatZoneLabel(event: Event, instant: Instant): string | null {
   return isSameOffset ? null : t('common.zoneLabel', { city: event.city });
 }
 
+/** `9:30 am Sydney time`, or `timeText` alone when the phone has the event's offset at `instant`. */
+export function appendZoneLabel(timeText: string, event: Event, instant: Instant): string {
+  const label = formatZoneLabel(event, instant);
+  return label ? `${timeText} ${label}` : timeText;
+}
+
 /** `Today · Thu 18 March · Sydney time`; the first and last parts appear only where they apply. */
 export function formatDayHeading(event: Event, instant: Instant, now: Date): string {
   const isToday = getLocalDate(event, instant) === getLocalDate(event, now);

@@ -4,7 +4,7 @@ import type { Event, ScheduleItem } from '@/types/api';
 import type { ScheduleChange } from './scheduleChanges';
 import { joinDetails } from '../text/joinDetails';
 import { getLocalDate } from '../time/eventTime';
-import { formatDay, formatTimeRange, formatZoneLabel } from '../time/formatTime';
+import { appendZoneLabel, formatDay, formatTimeRange } from '../time/formatTime';
 
 export interface NoticeText {
   heading: string;
@@ -22,8 +22,8 @@ export function formatNotice(change: ScheduleChange, event: Event, now: Date): N
   );
 
   function listTimeDetails(version: ScheduleItem): string[] {
-    const range = [formatTimeRange(event, version), formatZoneLabel(event, version.startsAt)];
-    return [showsDay ? formatDay(event, version.startsAt) : '', range.filter(Boolean).join(' ')];
+    const range = appendZoneLabel(formatTimeRange(event, version), event, version.startsAt);
+    return [showsDay ? formatDay(event, version.startsAt) : '', range];
   }
 
   const details = [...listTimeDetails(item), item.location];

@@ -10,8 +10,8 @@ import { useSelfCheckIn } from './useSelfCheckIn';
 import { useIsScreenActive } from '../device/useDeviceState';
 import { useServices } from '../device/useServices';
 
-/** Indoors, a phone can search for a fix indefinitely. */
-const POSITION_TIMEOUT_MS = 10 * MS_PER_SECOND;
+/** Indoors, a phone can search for a fix indefinitely. On Android, the time includes a system dialog. */
+const POSITION_TIMEOUT_MS = 20 * MS_PER_SECOND;
 
 export type GeofenceAttempt =
   | { status: 'idle' | 'locating' | 'noFix' | 'permissionRefused' }

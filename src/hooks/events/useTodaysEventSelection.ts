@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useAppScope, useUserScope } from '@/providers/contexts';
-import { findTodaysEventId } from '@/queries/events/findTodaysEventId';
+import { findTodaysEventId } from '@/queries/events/ownEvents';
 
 /** A launch selects today's event. This does the same when the event begins while the app is in the background. */
 export function useTodaysEventSelection(): void {

@@ -19,8 +19,9 @@ export function useKioskDoor(): KioskDoor {
   const event = useEvent();
   const now = useNow();
   const { doorStore } = useUserScope();
-  const { sessionId, answeredPromptKey } = useStore(doorStore);
-  const session = useContent('sessions').data.find(({ id }) => id === sessionId);
+  const { selectedSession, answeredPromptKey } = useStore(doorStore);
+  const { data: sessions } = useContent('sessions');
+  const session = selectedSession?.eventId === event.id ? getCurrentVersion(selectedSession, sessions) : null;
   const prompt = session ? getSessionPrompt(event, session, now) : null;
 
   return {
@@ -28,8 +29,13 @@ export function useKioskDoor(): KioskDoor {
     prompt: prompt?.key === answeredPromptKey ? null : prompt,
     selectSession: (selection) =>
       doorStore.setState({
-        sessionId: selection?.id ?? null,
+        selectedSession: selection,
         answeredPromptKey: (selection && getSessionPrompt(event, selection, now)?.key) ?? null,
       }),
   };
+}
+
+/** A deleted session counts as cancelled, so that staff are asked for another. */
+function getCurrentVersion(session: Session, sessions: Session[]): Session {
+  return sessions.find(({ id }) => id === session.id) ?? { ...session, status: 'cancelled' };
 }

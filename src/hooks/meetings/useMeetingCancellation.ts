@@ -5,7 +5,6 @@ import type { Meeting } from '@/helpers/meetings/slots';
 import { t } from '@/i18n';
 import { useUserScope } from '@/providers/contexts';
 import { cancelMeeting } from '@/queries/meetings/bookingRequests';
-import type { ScheduleChangeTracker } from '@/sync/updates/ScheduleChangeTracker';
 
 import { useToast } from '../ui/useToast';
 
@@ -21,7 +20,7 @@ export function useMeetingCancellation(meeting: Meeting, onCancelled?: () => voi
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => cancelMeeting(scope, meeting),
     onSuccess() {
-      discardNotices(scope.changeTracker, meeting.id);
+      scope.changeTracker.discardNotices([meeting.id]);
       showToast({ message: t('meetings.cancel.done', { name: meeting.title }) });
       onCancelled?.();
     },
@@ -31,10 +30,4 @@ export function useMeetingCancellation(meeting: Meeting, onCancelled?: () => voi
     isCancelling: isPending,
     errorMessage: error && getErrorMessage(error),
   };
-}
-
-/** A fetch that ends before the cancellation's response makes the cancellation look like the other party's. */
-function discardNotices(tracker: ScheduleChangeTracker, meetingId: string): void {
-  tracker.discardMissingItems(({ id }) => id === meetingId);
-  tracker.dismissChanges(tracker.store.getState().changes.filter(({ item }) => item.id === meetingId));
 }

@@ -1,6 +1,8 @@
 import { getErrorMessage } from '@/api/errors';
-import { deleteRegistration } from '@/api/registrations';
 import { t } from '@/i18n';
+import { useUserScope } from '@/providers/contexts';
+import { cancelRegistrationAndMeetings } from '@/sync/registrationCancellation';
+import type { Registration } from '@/types/api';
 
 import { useRegistrationMutation } from './useRegistrationMutation';
 import { useToast } from '../ui/useToast';
@@ -11,12 +13,13 @@ interface RegistrationCancellation {
   errorMessage: string | null;
 }
 
-export function useCancelRegistration(registrationId: string): RegistrationCancellation {
+export function useCancelRegistration(registration: Registration): RegistrationCancellation {
+  const scope = useUserScope();
   const showToast = useToast();
-  const { mutate, isPending, error } = useRegistrationMutation(async (api) => {
-    const registration = await deleteRegistration(api, registrationId);
+  const { mutate, isPending, error } = useRegistrationMutation(async () => {
+    const cancelledRegistration = await cancelRegistrationAndMeetings(scope, registration);
     showToast({ message: t('settings.cancelled') });
-    return registration;
+    return cancelledRegistration;
   });
   return {
     cancelRegistration: mutate,

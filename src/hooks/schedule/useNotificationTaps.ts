@@ -8,9 +8,10 @@ import { useOpenEvent } from '../events/useEvents';
 
 export function useOpenNotificationTarget(): (target: NotificationTarget) => void {
   const openEvent = useOpenEvent();
-  return ({ eventId, sessionId }) => {
+  return ({ eventId, sessionId, meetingId }) => {
     openEvent(eventId, '/schedule');
     if (sessionId) router.push(`/sessions/${sessionId}`);
+    else if (meetingId) router.push(`/meetings/${meetingId}`);
     // `openEvent` selects a tab only when it has a screen to close.
     else router.navigate('/schedule');
   };

@@ -1,6 +1,9 @@
-import { applyStarChange } from '@/helpers/schedule/scheduleItems';
+import { useQueries } from '@tanstack/react-query';
+
+import { applyPendingStars, listStarredEventIds } from '@/helpers/schedule/pendingStars';
 import { sortByStartTime } from '@/helpers/time/timeRange';
 import { useEvent, useUserScope } from '@/providers/contexts';
+import { createContentQuery } from '@/queries/content/contentQuery';
 import { createScheduleQuery } from '@/queries/schedule/scheduleQuery';
 import { starMutation } from '@/queries/schedule/starMutation';
 import type { ScheduleItem } from '@/types/api';
@@ -10,12 +13,14 @@ import { usePendingMutations } from '../sync/useQueue';
 
 /** Returns the items of all events, with unsent stars applied. */
 export function useAllScheduleItems(): QueryResult<ScheduleItem[]> {
-  const { data: storedItems, loadState } = useCachedList(createScheduleQuery(useUserScope().api));
-  const pendingStars = usePendingMutations(starMutation);
-  return {
-    data: pendingStars.reduce((items, { payload }) => applyStarChange(items, payload), storedItems),
-    loadState,
-  };
+  const { api } = useUserScope();
+  const { data: storedItems, loadState } = useCachedList(createScheduleQuery(api));
+  const changes = usePendingMutations(starMutation).map(({ payload }) => payload);
+  const sessions = useQueries({
+    queries: listStarredEventIds(changes).map((eventId) => createContentQuery(api, eventId, 'sessions')),
+    combine: (results) => results.flatMap(({ data }) => data?.items ?? []),
+  });
+  return { data: applyPendingStars(storedItems, changes, sessions), loadState };
 }
 
 /** Returns the items of the selected event by start time. */

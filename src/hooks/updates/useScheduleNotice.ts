@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { createNotificationTarget } from '@/helpers/schedule/scheduleItems';
 import { formatNotice, type NoticeText } from '@/helpers/updates/noticeText';
 import type { ScheduleChange } from '@/helpers/updates/scheduleChanges';
 import { useUserScope } from '@/providers/contexts';
@@ -38,7 +39,11 @@ export function useScheduleNotice(): ScheduleNotice | null {
     remainingCount: changes.length - 1,
     openNotice: () => {
       changeTracker.dismissChanges([change]);
-      openTarget({ eventId: event.id, sessionId: change.kind === 'deleted' ? null : change.item.sessionId });
+      openTarget(
+        change.kind === 'deleted'
+          ? { eventId: event.id, sessionId: null }
+          : createNotificationTarget(change.item),
+      );
     },
     dismissNotice: () => changeTracker.dismissChanges([change]),
     dismissAllNotices: () => changeTracker.dismissChanges(changes),

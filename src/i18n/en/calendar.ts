@@ -1,6 +1,5 @@
 export const calendar = {
-  add: 'Add to calendar',
-  shareSchedule: 'Share as a calendar file',
+  share: 'Share as a calendar file',
   meetingTitle: 'Meeting with {{name}}',
   cancelledTitle: 'Cancelled: {{title}}',
 } as const;

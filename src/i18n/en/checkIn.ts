@@ -25,7 +25,8 @@ export const checkIn = {
   checkIn: 'Check in',
   locating: 'Finding you…',
   locationDenied: 'Location is off for Cuspid, so use the venue code.',
-  tooFar: 'You’re {{distance}} from {{venue}}. Move closer, or scan the venue code.',
+  tooFar:
+    'You’re {{distance}} from {{venue}}. Already here? Turn on precise location, or scan the venue code.',
   noFix: 'We couldn’t find your location. Check that location services are on, or scan the venue code.',
   meters: '{{value}} m',
   kilometers: '{{value}} km',

@@ -7,6 +7,7 @@ export const cpd = {
   sessionEarned_one: '1 CPD hour earned',
   sessionEarned_other: '{{count}} CPD hours earned',
   sessionHint: 'Have your badge scanned at the room door to earn CPD hours.',
+  showBadge: 'Show badge',
   scope: { event: 'This event', all: 'All events' },
   hoursEarned_one: 'hour earned',
   hoursEarned_other: 'hours earned',

@@ -12,6 +12,7 @@ export const registration = {
   submit: 'Get my badge',
   save: 'Save changes',
   saved: 'Your details are saved',
+  offline: 'You’re offline. Saving your details needs an internet connection.',
   requiredTitle: 'Register for this event',
   endedTitle: 'This event has ended',
   endedMessage: 'You weren’t registered for it.',

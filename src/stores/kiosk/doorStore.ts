@@ -1,14 +1,15 @@
 import type { StoreApi } from 'zustand';
 
 import type { DeviceServices } from '@/services/deviceServices';
+import type { Session } from '@/types/api';
 
 import { loadPersistedStore } from '../loadPersistedStore';
 import { getCachePrefix } from '../storageKeys';
 
 /** The door at which the kiosk scans. It outlives a restart, which would otherwise cost attendees CPD hours. */
 interface DoorState {
-  /** Null at the main entrance. */
-  sessionId: string | null;
+  /** The session as it was when staff selected it. Null at the main entrance. */
+  selectedSession: Session | null;
   /** The `key` of the last `SessionPrompt` that staff answered. */
   answeredPromptKey: string | null;
 }
@@ -17,7 +18,7 @@ export type DoorStore = StoreApi<DoorState>;
 
 export function loadDoorStore(services: DeviceServices, userId: string): Promise<DoorStore> {
   return loadPersistedStore<DoorState>(services, `${getCachePrefix(userId)}kiosk-door`, {
-    sessionId: null,
+    selectedSession: null,
     answeredPromptKey: null,
   });
 }

@@ -1,8 +1,11 @@
-import { applyStarChange, getItemKey } from '@/helpers/schedule/scheduleItems';
+import { applyPendingStars, listStarredEventIds } from '@/helpers/schedule/pendingStars';
+import { getItemKey } from '@/helpers/schedule/scheduleItems';
 import { detectItemChange, isAttendable, type ScheduleChange } from '@/helpers/updates/scheduleChanges';
 import { createCurrentUserQuery } from '@/queries/account/currentUserQuery';
+import { createContentQuery } from '@/queries/content/contentQuery';
 import { filterMutations, type MutationContext } from '@/queries/mutationDefinition';
 import { onQuerySuccess } from '@/queries/onQuerySuccess';
+import { CONTENT_SCOPE } from '@/queries/queryDefinition';
 import { createScheduleQuery } from '@/queries/schedule/scheduleQuery';
 import { starMutation } from '@/queries/schedule/starMutation';
 import type { QueueStore } from '@/stores/queueStore';
@@ -29,6 +32,7 @@ export class ScheduleChangeTracker {
       onQuerySuccess(context.queryClient, createScheduleQuery(context.api).queryKey, (success) =>
         this.compareItems(success),
       ),
+      onQuerySuccess(context.queryClient, [CONTENT_SCOPE], () => this.compareItems({ isFetched: false })),
       queueStore.subscribe(() => this.compareItems({ isFetched: false })),
     ];
   }
@@ -62,6 +66,18 @@ export class ScheduleChangeTracker {
     this.setState({ changes: this.store.getState().changes.filter((change) => !dismissed.includes(change)) });
   }
 
+  /** A fetch that ends before a cancellation's response makes the cancellation look like the other party's. */
+  discardNotices(itemIds: string[]): void {
+    this.discardMissingItems(({ id }) => itemIds.includes(id));
+    this.dismissChanges(this.store.getState().changes.filter(({ item }) => itemIds.includes(item.id)));
+  }
+
+  isAtOwnBooth({ exhibitorId }: ScheduleItem): boolean {
+    const { api, queryClient } = this.context;
+    const roles = queryClient.getQueryData(createCurrentUserQuery(api).queryKey)?.roles ?? [];
+    return exhibitorId !== null && roles.some((role) => role.exhibitorId === exhibitorId);
+  }
+
   /** Stops all writes to storage, including those of a sync that is still in progress. */
   stopTracking(): void {
     this.isStopped = true;
@@ -73,9 +89,14 @@ export class ScheduleChangeTracker {
     const { api, queryClient } = this.context;
     const storedItems = queryClient.getQueryData(createScheduleQuery(api).queryKey);
     if (!storedItems) return undefined;
-    const items = filterMutations(this.queueStore.getState().pending, starMutation)
-      .map(({ payload }) => payload)
-      .reduce(applyStarChange, storedItems);
+    const changes = filterMutations(this.queueStore.getState().pending, starMutation).map(
+      ({ payload }) => payload,
+    );
+    const sessions = listStarredEventIds(changes).flatMap(
+      (eventId) =>
+        queryClient.getQueryData(createContentQuery(api, eventId, 'sessions').queryKey)?.items ?? [],
+    );
+    const items = applyPendingStars(storedItems, changes, sessions);
     return new Map(items.map((item) => [getItemKey(item), item]));
   }
 
@@ -106,12 +127,6 @@ export class ScheduleChangeTracker {
   private removeObsoleteChange(itemKey: string): void {
     const change = this.store.getState().changes.find(({ item }) => getItemKey(item) === itemKey);
     if (change && change.kind !== 'deleted') this.dismissChanges([change]);
-  }
-
-  private isAtOwnBooth({ exhibitorId }: ScheduleItem): boolean {
-    const { api, queryClient } = this.context;
-    const roles = queryClient.getQueryData(createCurrentUserQuery(api).queryKey)?.roles ?? [];
-    return exhibitorId !== null && roles.some((role) => role.exhibitorId === exhibitorId);
   }
 
   /** Replaces an earlier change to the same item. */

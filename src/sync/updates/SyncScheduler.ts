@@ -5,6 +5,7 @@ import { RetryLoop } from '@/helpers/async/RetryLoop';
 import { hasEnded } from '@/helpers/time/timeRange';
 import { getLowestRevision } from '@/queries/content/contentRevisions';
 import { createEventsQuery } from '@/queries/events/eventsQuery';
+import { listCachedOwnEvents } from '@/queries/events/ownEvents';
 import { onQuerySuccess } from '@/queries/onQuerySuccess';
 import { CONTENT_SCOPE, USER_SCOPE } from '@/queries/queryDefinition';
 import { createScheduleQuery } from '@/queries/schedule/scheduleQuery';
@@ -89,13 +90,14 @@ export class SyncScheduler {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  /** Returns the selected event, and each event at which the user has, or has just lost, a future item. */
+  /** Returns the selected event, the user's own events, and each event with a future or missing schedule item. */
   private listRelevantEventIds(): string[] {
     const { api, queryClient, changeTracker } = this.context;
     const now = new Date();
     const items = queryClient.getQueryData(createScheduleQuery(api).queryKey) ?? [];
     const sources = [
       this.selectedEventStore.getState(),
+      ...listCachedOwnEvents(this.context).map(({ id }) => ({ eventId: id })),
       ...items.filter((item) => !hasEnded(item, now)),
       ...changeTracker.listMissingItems(),
     ];

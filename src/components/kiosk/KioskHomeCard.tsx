@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { RowGroup } from '@/components/ui/RowGroup';
 import { joinDetails } from '@/helpers/text/joinDetails';
-import { useStaffRole } from '@/hooks/auth/useCurrentUser';
+import { useIsKioskStaff } from '@/hooks/kiosk/useIsKioskStaff';
 import { useQueuedScans } from '@/hooks/kiosk/useQueuedScans';
 import { t } from '@/i18n';
 
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 
-export function KioskHomeRow(): ReactNode {
-  const isKioskStaff = useStaffRole()?.role === 'kioskStaff';
+export function KioskHomeCard(): ReactNode {
+  const isKioskStaff = useIsKioskStaff();
   const pendingCount = useQueuedScans('pending').length;
   const rejectedCount = useQueuedScans('rejected').length;
   // Rejected scans stay reachable after the role is revoked.
@@ -21,11 +22,13 @@ export function KioskHomeRow(): ReactNode {
     rejectedCount > 0 && t('kiosk.rejectedCount', { count: rejectedCount }),
   );
   return (
-    <ListRow
-      title={t('kiosk.title')}
-      subtitle={queueSummary || t('kiosk.homeHint')}
-      leading={<IconTile icon="door" tone="success" />}
-      onPress={() => router.navigate('/kiosk')}
-    />
+    <RowGroup>
+      <ListRow
+        title={t('kiosk.title')}
+        subtitle={queueSummary || t('kiosk.homeHint')}
+        leading={<IconTile icon="door" tone="success" />}
+        onPress={() => router.navigate('/kiosk')}
+      />
+    </RowGroup>
   );
 }

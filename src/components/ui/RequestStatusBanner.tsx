@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useIsOnline } from '@/hooks/device/useDeviceState';
 
-import { Banner, ErrorBanner } from '../ui/Banner';
+import { Banner, ErrorBanner } from './Banner';
 
 interface RequestStatusBannerProps {
   offlineMessage: string;

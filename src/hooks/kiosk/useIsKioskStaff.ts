@@ -1,0 +1,5 @@
+import { useStaffRole } from '@/hooks/auth/useCurrentUser';
+
+export function useIsKioskStaff(): boolean {
+  return useStaffRole()?.role === 'kioskStaff';
+}
