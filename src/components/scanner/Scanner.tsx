@@ -18,6 +18,7 @@ import { CodeEntrySheet } from './CodeEntrySheet';
 import { QrCamera } from './QrCamera';
 import { ScannerHeader } from './ScannerHeader';
 import { Viewfinder, Vignette } from './Viewfinder';
+import { BottomInset } from '../ui/BottomInset';
 import { IconButton } from '../ui/IconButton';
 import { NoticeBar } from '../ui/NoticeBar';
 
@@ -135,6 +136,7 @@ export function Scanner({
           {!hidesCodeEntry && <CodeEntryButton onPress={() => setIsCodeEntryOpen(true)} />}
         </View>
         <View className="grow-[3]" />
+        <BottomInset />
       </ScrollView>
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={StyleSheet.absoluteFill}>
         <View pointerEvents="box-none" className="flex-1 justify-end" style={{ marginTop: headerHeight }}>

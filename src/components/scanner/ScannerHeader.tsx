@@ -6,6 +6,9 @@ import { DARK_PALETTE } from '@/tokens/colors';
 
 import { LightStatusBar } from '../ui/LightStatusBar';
 
+// iOS 26 draws each header button on glass in the app's colour scheme, and white icons need dark glass.
+const DARK_BAR_PROPS = { headerConfig: { experimental_userInterfaceStyle: 'dark' } } as const;
+
 interface ScannerHeaderProps {
   title: string | ReactElement;
   trailing: ReactNode;
@@ -23,6 +26,7 @@ export function ScannerHeader({ title, trailing }: ScannerHeaderProps): ReactNod
       headerTintColor: DARK_PALETTE.onDark,
       headerTitle: typeof title === 'string' ? title : () => title,
       headerRight: trailing ? () => trailing : undefined,
+      unstable_nativeProps: DARK_BAR_PROPS,
     });
     return () =>
       navigation.setOptions({
@@ -30,6 +34,7 @@ export function ScannerHeader({ title, trailing }: ScannerHeaderProps): ReactNod
         headerStyle,
         headerTintColor,
         headerRight: undefined,
+        unstable_nativeProps: undefined,
       });
   }, [headerStyle, headerTintColor, navigation, title, trailing]);
 

@@ -4,6 +4,8 @@ import Svg, { Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg
 
 import { DARK_PALETTE } from '@/tokens/colors';
 
+import { SvgBackdrop } from '../ui/SvgBackdrop';
+
 const MAX_WIDTH_FRACTION = 0.62;
 const MAX_HEIGHT_FRACTION = 0.28;
 const CORNER_PATH = 'M1 22V10a9 9 0 0 1 9-9h12';
@@ -41,17 +43,15 @@ export function Vignette(): ReactNode {
   const gradientId = useId();
   const radius = useViewfinderSize();
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0">
-      <Svg width="100%" height="100%">
-        <Defs>
-          <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" cx="50%" cy="37%" r={radius}>
-            <Stop offset="0.35" stopColor={DARK_PALETTE.background} stopOpacity={0.25} />
-            <Stop offset="0.75" stopColor={DARK_PALETTE.background} stopOpacity={0.58} />
-            <Stop offset="1" stopColor={DARK_PALETTE.background} stopOpacity={0.66} />
-          </RadialGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
+    <SvgBackdrop>
+      <Defs>
+        <RadialGradient id={gradientId} gradientUnits="userSpaceOnUse" cx="50%" cy="37%" r={radius}>
+          <Stop offset="0.35" stopColor={DARK_PALETTE.background} stopOpacity={0.25} />
+          <Stop offset="0.75" stopColor={DARK_PALETTE.background} stopOpacity={0.58} />
+          <Stop offset="1" stopColor={DARK_PALETTE.background} stopOpacity={0.66} />
+        </RadialGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </SvgBackdrop>
   );
 }

@@ -52,6 +52,8 @@ export function EventTabs(): ReactNode {
         headerShadowVisible: false,
         headerStyle: { backgroundColor: palette.background },
         headerTitleAlign: 'left',
+        // The header's height is fixed, and would clip a scaled title.
+        headerTitleAllowFontScaling: false,
         headerTitleStyle: LARGE_HEADER_TITLE_STYLE,
         headerRightContainerStyle: { paddingRight: 6 },
         tabBarActiveTintColor: palette.primary,

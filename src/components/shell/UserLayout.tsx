@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { EventContext, UserScopeContext } from '@/providers/contexts';
 
 import { BackgroundTasks } from './BackgroundTasks';
 import { PersistentNotices, TransientNotices } from './NoticeLayer';
+import { SheetHost } from '../ui/SheetHost';
 
 export function UserLayout(): ReactNode {
   const authState = useAuthState();
@@ -27,15 +27,15 @@ export function UserLayout(): ReactNode {
 function UserStack(): ReactNode {
   const stackOptions = useStackOptions();
   const event = useSelectedEvent();
-  // A sheet's content renders in `BottomSheetModalProvider`, so every context that it reads is above that.
+  // A sheet's content renders in `SheetHost`, so every context that it reads is above that.
   return (
     <EventContext value={event ?? null}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack screenOptions={stackOptions}>
           <Stack.Screen name="(event)" options={{ headerShown: false }} />
         </Stack>
         <PersistentNotices />
-      </BottomSheetModalProvider>
+      </SheetHost>
       <TransientNotices />
     </EventContext>
   );

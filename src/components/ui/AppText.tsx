@@ -31,7 +31,8 @@ const getTextClasses = cva('', {
   defaultVariants: { variant: 'body', color: 'content' },
 });
 
-const MAX_FONT_SCALE = 2;
+/** The accessibility sizes of iOS exceed 3. */
+export const MAX_FONT_SCALE = 2;
 
 type AppTextProps = TextProps & VariantProps<typeof getTextClasses>;
 

@@ -21,6 +21,7 @@ export function CodeInput({ label, cellCount, errorMessage, ...inputProps }: Cod
     <FieldFrame label={label} errorMessage={errorMessage} className="gap-2">
       <CodeField
         aria-label={label}
+        accessibilityHint={errorMessage}
         InputComponent={SheetAwareInput}
         cellCount={cellCount}
         // The default limit would truncate a pasted code that contains a space.

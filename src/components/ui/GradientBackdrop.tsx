@@ -1,8 +1,9 @@
 import { type ReactNode, useId } from 'react';
-import { View } from 'react-native';
-import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { Gradient } from '@/tokens/colors';
+
+import { SvgBackdrop } from './SvgBackdrop';
 
 const RING_RADII = [36, 72, 108, 144];
 
@@ -20,27 +21,25 @@ export function GradientBackdrop({
 }: GradientBackdropProps): ReactNode {
   const gradientId = useId();
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-0">
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0.6" y2="1">
-            <Stop offset="0" stopColor={startColor} />
-            <Stop offset="1" stopColor={endColor} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        {RING_RADII.map((radius) => (
-          <Circle
-            key={radius}
-            {...RING_CENTERS[ringPosition]}
-            r={radius}
-            fill="none"
-            stroke="white"
-            strokeOpacity={0.09}
-            strokeWidth={14}
-          />
-        ))}
-      </Svg>
-    </View>
+    <SvgBackdrop>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0.6" y2="1">
+          <Stop offset="0" stopColor={startColor} />
+          <Stop offset="1" stopColor={endColor} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      {RING_RADII.map((radius) => (
+        <Circle
+          key={radius}
+          {...RING_CENTERS[ringPosition]}
+          r={radius}
+          fill="none"
+          stroke="white"
+          strokeOpacity={0.09}
+          strokeWidth={14}
+        />
+      ))}
+    </SvgBackdrop>
   );
 }

@@ -15,11 +15,11 @@ interface NoticeBarProps {
   action?: Action;
 }
 
-/** A message that floats above the screen. */
+/** A message that floats above the screen. Without an action, it lets touches reach what it covers. */
 export function NoticeBar({ message, isError, action }: NoticeBarProps): ReactNode {
   useAnnouncement(message);
   return (
-    <Animated.View entering={FadeInDown}>
+    <Animated.View entering={FadeInDown} pointerEvents={action ? 'auto' : 'none'}>
       <View
         className={twJoin('min-h-12 flex-row items-center rounded-xl', isError ? 'bg-danger' : 'bg-content')}
       >

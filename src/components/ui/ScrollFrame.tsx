@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 
 import { BottomInset } from './BottomInset';
 import { FooterBar } from './FooterBar';
@@ -16,11 +19,20 @@ interface ScrollFrameProps {
   children: ReactNode;
 }
 
-/** The frame of a form or detail screen. It scrolls the focused input above the keyboard. */
+/** The frame of a form or detail screen. It keeps the focused input and the footer above the keyboard. */
 export function ScrollFrame({ hero, footer, children }: ScrollFrameProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(insets.bottom);
+  // With large text, the footer and the keyboard together would leave no room for the input.
+  const isFooterSticky = !useIsLargeText();
+  const coveredHeight = footer && isFooterSticky ? footerHeight - insets.bottom : 0;
+
   return (
     <View className="flex-1">
-      <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled">
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE + coveredHeight}
+        keyboardShouldPersistTaps="handled"
+      >
         {hero ? (
           <View className="gap-3 rounded-b-3xl bg-card px-4 pb-5 pt-1">
             {/* Fills the gap that opens above the panel when iOS overscrolls. */}
@@ -31,7 +43,15 @@ export function ScrollFrame({ hero, footer, children }: ScrollFrameProps): React
         <View className="gap-3 p-4">{children}</View>
         {!footer && <BottomInset />}
       </KeyboardAwareScrollView>
-      {footer ? <FooterBar>{footer}</FooterBar> : null}
+      {footer ? (
+        <KeyboardStickyView
+          enabled={isFooterSticky}
+          offset={{ opened: insets.bottom }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          <FooterBar>{footer}</FooterBar>
+        </KeyboardStickyView>
+      ) : null}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/i18n';
 
+import { MAX_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -29,6 +30,7 @@ export function SearchField({ placeholder, value, onChange, autoFocus }: SearchF
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="min-h-11 min-w-0 flex-1 font-normal text-[16px] text-content"
       />
       {value !== '' && (

@@ -28,6 +28,7 @@ export function SelectField<Value>({
       <Touchable
         aria-label={frameProps.label}
         aria-valuetext={text}
+        accessibilityHint={frameProps.errorMessage}
         onPress={() => setIsOpen(true)}
         className={getInputClasses({
           isInvalid: Boolean(frameProps.errorMessage),

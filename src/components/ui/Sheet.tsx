@@ -4,15 +4,18 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { type ReactNode, use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/hooks/ui/usePalette';
+import { useSheetPresentation } from '@/hooks/ui/useSheetPresentation';
 import { t } from '@/i18n';
 
 import { AppText } from './AppText';
 import { BottomInset } from './BottomInset';
+import { useBackgroundHiding } from './SheetHost';
 
 const CORNER_RADIUS = 24;
 
@@ -26,31 +29,26 @@ export interface SheetProps {
 export function Sheet({ title, isOpen, onClose, children }: SheetProps & { children: ReactNode }): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
-  // Dismissing a modal that is not presented prevents it from being presented again.
-  const isPresentedRef = useRef(false);
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  // Undefined for a sheet outside the navigator.
+  const navigation = use(NavigationContext);
+  const { modalRef, handleDismiss } = useSheetPresentation(isOpen, onClose);
+  const closeSheet = useEffectEvent(onClose);
+  useBackgroundHiding(isOpen);
 
   useEffect(() => {
     if (!isOpen) return;
-    const modal = modalRef.current;
     Keyboard.dismiss();
-    isPresentedRef.current = true;
-    modal?.present();
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeSheet();
+      return true;
+    });
+    // The sheet is drawn above every screen, including one that a notification or a link opens.
+    const unsubscribeBlur = navigation?.addListener('blur', () => closeSheet());
     return () => {
       backSubscription.remove();
-      if (isPresentedRef.current) modal?.dismiss();
+      unsubscribeBlur?.();
     };
-  }, [isOpen]);
-
-  function handleDismiss(): void {
-    isPresentedRef.current = false;
-    if (isOpen) onClose();
-  }
+  }, [isOpen, navigation]);
 
   return (
     <BottomSheetModal

@@ -3,6 +3,8 @@ import { cssInterop } from 'nativewind';
 import type { ComponentProps, ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
+import { MAX_FONT_SCALE } from './AppText';
+
 const SheetInput = cssInterop(BottomSheetTextInput, { className: 'style' }) as unknown as typeof TextInput;
 
 /** A sheet moves above the keyboard only for its own kind of input, which fails outside a sheet. */
@@ -10,5 +12,6 @@ export function SheetAwareInput(
   props: ComponentProps<typeof TextInput> & { ref?: React.Ref<TextInput> },
 ): ReactNode {
   const isInSheet = useBottomSheetInternal(true) !== null;
-  return isInSheet ? <SheetInput {...props} /> : <TextInput {...props} />;
+  const Input = isInSheet ? SheetInput : TextInput;
+  return <Input maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
 }

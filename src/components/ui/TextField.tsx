@@ -35,6 +35,7 @@ export function TextField<Values extends FieldValues>({
       <SheetAwareInput
         ref={ref}
         aria-label={label}
+        accessibilityHint={fieldState.error?.message}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
