@@ -6,21 +6,29 @@ import { createSerialExecutor } from '@/helpers/async/createSerialExecutor';
 
 import type { DisplayService } from '../deviceServices';
 
+/** Sets full brightness, and returns the function that undoes it. */
+async function overrideBrightness(): Promise<() => Promise<void>> {
+  // Android overrides only this window's brightness. Reading it there needs a setting that not every phone has.
+  if (Platform.OS === 'android') {
+    await Brightness.setBrightnessAsync(1);
+    return Brightness.restoreSystemBrightnessAsync;
+  }
+  const originalBrightness = await Brightness.getBrightnessAsync();
+  await Brightness.setBrightnessAsync(1);
+  return () => Brightness.setBrightnessAsync(originalBrightness);
+}
+
 export function createExpoDisplay(): DisplayService {
   const runSerially = createSerialExecutor();
-  let originalBrightness: number | null = null;
+  let undoOverride: (() => Promise<void>) | null = null;
 
   async function raiseBrightness(): Promise<void> {
-    originalBrightness ??= await Brightness.getBrightnessAsync();
-    await Brightness.setBrightnessAsync(1);
+    undoOverride ??= await overrideBrightness();
   }
 
   async function restoreBrightness(): Promise<void> {
-    if (originalBrightness === null) return;
-    // On Android, setting a value would keep overriding adaptive brightness.
-    if (Platform.OS === 'android') await Brightness.restoreSystemBrightnessAsync();
-    else await Brightness.setBrightnessAsync(originalBrightness);
-    originalBrightness = null;
+    await undoOverride?.();
+    undoOverride = null;
   }
 
   return {

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileService } from '../fileService';
 
@@ -19,7 +19,13 @@ export const expoFiles: FileService = {
     await temporaryFile.move(new File(getDirectory(), fileName), { overwrite: true });
   },
   async appendToFile(fileName, content) {
-    new File(getDirectory(), fileName).write(content, { append: true });
+    // On iOS, `File.write` appends through an API that raises an Objective-C exception when the disk is full.
+    const handle = new File(getDirectory(), fileName).open(FileMode.Append);
+    try {
+      handle.writeBytes(new TextEncoder().encode(content));
+    } finally {
+      handle.close();
+    }
   },
   async deleteFile(fileName) {
     const file = new File(getDirectory(), fileName);
