@@ -5,7 +5,9 @@ import type { Schemas } from '@/types/api';
 import type { Unsubscribe } from '@/types/device';
 
 import type { CrashReporter } from './crashReporter';
+import type { ExactAlarmService } from './exactAlarmService';
 import type { FileService } from './fileService';
+import type { LinkService } from './linkService';
 import type { LocationService } from './locationService';
 import type { NotificationService } from './notificationService';
 import type { PushGateway } from './pushGateway';
@@ -40,6 +42,9 @@ export interface DeviceServices {
   files: FileService;
   sharing: SharingService;
   notifications: NotificationService;
+  /** Absent on a phone that allows exact alarms by default. */
+  exactAlarms?: ExactAlarmService;
+  links: LinkService;
   push: PushGateway;
   pushPlatform: Schemas['PushPlatform'];
   location: LocationService;

@@ -11,6 +11,9 @@ export interface DeviceState {
   now: Date;
   /** Null until the system has been queried. */
   notificationPermission: PermissionStatus | null;
+  needsExactAlarmSetup: boolean;
+  /** The path of a link that was opened while signed out. */
+  deferredLinkPath: string | null;
 }
 
 export type DeviceStore = StoreApi<DeviceState>;
@@ -21,6 +24,8 @@ export function createDeviceStore(): DeviceStore {
     isForeground: true,
     now: new Date(),
     notificationPermission: null,
+    needsExactAlarmSetup: false,
+    deferredLinkPath: null,
   }));
 }
 
@@ -42,6 +47,12 @@ export function monitorDevice(store: DeviceStore, services: DeviceServices): Uns
       .getPermission()
       .then(
         (notificationPermission) => store.setState({ notificationPermission }),
+        services.crashReporter.reportError,
+      );
+    services.exactAlarms
+      ?.hasOpenedSettings()
+      .then(
+        (hasOpened) => store.setState({ needsExactAlarmSetup: !hasOpened }),
         services.crashReporter.reportError,
       );
   }

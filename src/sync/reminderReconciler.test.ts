@@ -31,13 +31,29 @@ test('removing a reminder while its scheduling call is unresolved leaves only th
   expect(await notifications.listReminders()).toEqual([second]);
 });
 
-test('an unchanged reminder is not scheduled again', async () => {
-  const notifications = new InMemoryNotifications();
-  const reminder = createReminder('A');
-  await notifications.scheduleReminder(reminder);
-  const scheduleReminder = jest.spyOn(notifications, 'scheduleReminder');
+describe('an unchanged reminder', () => {
+  async function reconcileOnce() {
+    const notifications = new InMemoryNotifications();
+    const reminders = [createReminder('A')];
+    const reconcileReminders = createReminderReconciler(notifications);
+    await reconcileReminders(reminders);
+    jest.spyOn(notifications, 'scheduleReminder');
+    return { notifications, reminders, reconcileReminders };
+  }
 
-  await createReminderReconciler(notifications)([reminder]);
+  test('is not scheduled again', async () => {
+    const { notifications, reminders, reconcileReminders } = await reconcileOnce();
 
-  expect(scheduleReminder).not.toHaveBeenCalled();
+    await reconcileReminders(reminders);
+
+    expect(notifications.scheduleReminder).not.toHaveBeenCalled();
+  });
+
+  test('is scheduled again at the next launch', async () => {
+    const { notifications, reminders } = await reconcileOnce();
+
+    await createReminderReconciler(notifications)(reminders);
+
+    expect(notifications.scheduleReminder).toHaveBeenCalledWith(reminders[0]);
+  });
 });

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { DeviceServices } from '@/services/deviceServices';
 
 import { FakeDisplay } from './FakeDisplay';
+import type { FakeExactAlarms } from './FakeExactAlarms';
+import { FakeLinks } from './FakeLinks';
 import { FakeLocation } from './FakeLocation';
 import { FakeSharing } from './FakeSharing';
 import { FakeStorage } from './FakeStorage';
@@ -25,6 +27,9 @@ export class FakeDevice implements DeviceServices {
   readonly files = createKeyValueFiles(this.storage);
   readonly sharing = new FakeSharing();
   readonly notifications = new InMemoryNotifications();
+  /** A test sets it to simulate Android 14. */
+  exactAlarms?: FakeExactAlarms;
+  readonly links = new FakeLinks();
   readonly push = new FakePushGateway('device-token');
   readonly pushPlatform = 'ios';
   readonly location = new FakeLocation();

@@ -7,11 +7,13 @@ import { createItemEntry } from '@/helpers/calendar/calendarEntries';
 import { isMeeting } from '@/helpers/meetings/slots';
 import { findClashingItemIds } from '@/helpers/schedule/clashes';
 import { getItemKey } from '@/helpers/schedule/scheduleItems';
+import { useNeedsExactAlarmSetup } from '@/hooks/device/useExactAlarms';
 import { useNotificationPermission } from '@/hooks/device/useNotificationPermission';
 import { useScheduleItems } from '@/hooks/schedule/useScheduleItems';
 import { t } from '@/i18n';
 import { useEvent } from '@/providers/contexts';
 
+import { ExactAlarmBanner } from './ExactAlarmBanner';
 import { MeetingRow } from './MeetingRow';
 import { ReminderBanner } from './ReminderBanner';
 import { StarredSessionRow } from './StarredSessionRow';
@@ -24,6 +26,11 @@ export function ScheduleScreen(): ReactNode {
   const event = useEvent();
   const { data: items, loadState } = useScheduleItems();
   const permission = useNotificationPermission();
+  const needsExactAlarmSetup = useNeedsExactAlarmSetup();
+  const banner =
+    permission === 'granted'
+      ? needsExactAlarmSetup && <ExactAlarmBanner />
+      : permission && <ReminderBanner permission={permission} />;
   const clashingIds = findClashingItemIds(items);
 
   return (
@@ -40,11 +47,7 @@ export function ScheduleScreen(): ReactNode {
         items={items}
         loadState={loadState}
         keyExtractor={getItemKey}
-        header={
-          items.length > 0 &&
-          permission &&
-          permission !== 'granted' && <ReminderBanner permission={permission} />
-        }
+        header={items.length > 0 && banner}
         renderItem={({ item, index }) => (
           // The key stops a recycled row from inheriting another item's open swipe action.
           <View key={getItemKey(item)} className="pb-2">

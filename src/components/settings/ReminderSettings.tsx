@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LEAD_MINUTES_OPTIONS } from '@/constants/reminders';
+import { useExactAlarmSettings } from '@/hooks/device/useExactAlarms';
 import { useNotificationPermission, useNotificationPrompt } from '@/hooks/device/useNotificationPermission';
 import { useServices } from '@/hooks/device/useServices';
 import { useLeadMinutes } from '@/hooks/settings/useLeadMinutes';
@@ -23,6 +24,7 @@ export function ReminderSettings(): ReactNode {
   const { openSystemSettings } = useServices();
   const permission = useNotificationPermission();
   const promptForNotifications = useNotificationPrompt();
+  const openExactAlarmSettings = useExactAlarmSettings();
 
   return (
     <Section title={t('settings.reminders')}>
@@ -44,6 +46,14 @@ export function ReminderSettings(): ReactNode {
           }
           onPress={permission === 'undetermined' ? promptForNotifications : openSystemSettings}
         />
+        {openExactAlarmSettings && (
+          <ListRow
+            title={t('settings.exactAlarms')}
+            subtitle={t('settings.exactAlarmsHint')}
+            leading={<IconTile icon="clock" />}
+            onPress={openExactAlarmSettings}
+          />
+        )}
       </RowGroup>
     </Section>
   );

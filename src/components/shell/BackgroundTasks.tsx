@@ -1,3 +1,4 @@
+import { useDeferredLink } from '@/hooks/auth/useDeferredLink';
 import { useTodaysEventSelection } from '@/hooks/events/useTodaysEventSelection';
 import { useRosterSync } from '@/hooks/kiosk/useRosterSync';
 import { useRevokedLeadsCleanup } from '@/hooks/leads/useRevokedLeadsCleanup';
@@ -13,6 +14,7 @@ export function BackgroundTasks(): null {
   useTodaysEventSelection();
   useReminderSync();
   useNotificationTaps();
+  useDeferredLink();
   useRevokedLeadsCleanup();
   useRosterSync();
   return null;

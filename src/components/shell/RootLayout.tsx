@@ -9,6 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 
 import { useAuthState } from '@/hooks/auth/useAuthState';
+import { useLinkDeferral } from '@/hooks/auth/useDeferredLink';
 import { useStackOptions } from '@/hooks/ui/useStackOptions';
 
 import { NavigationTheme } from './NavigationTheme';
@@ -23,6 +24,7 @@ export function RootLayout(): ReactNode {
   const { status } = useAuthState();
   const stackOptions = useStackOptions();
   const isReady = (areFontsLoaded || fontError !== null) && status !== 'restoring';
+  useLinkDeferral();
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

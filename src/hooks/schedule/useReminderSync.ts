@@ -22,12 +22,12 @@ export function useReminderSync(): void {
 
   useEffect(() => {
     if (!isPermitted || !hasData) return;
-    function updateReminders(): void {
-      reconcileReminders(listExpectedReminders(items, events, leadMinutes, new Date())).catch(
+    function updateReminders(options?: { reschedulesAll: boolean }): void {
+      reconcileReminders(listExpectedReminders(items, events, leadMinutes, new Date()), options).catch(
         services.crashReporter.reportError,
       );
     }
     updateReminders();
-    return onResume(deviceStore, updateReminders);
+    return onResume(deviceStore, () => updateReminders({ reschedulesAll: true }));
   }, [deviceStore, events, hasData, isPermitted, items, leadMinutes, reconcileReminders, services]);
 }

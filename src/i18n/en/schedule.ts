@@ -13,4 +13,6 @@ export const schedule = {
   reminderAt: 'Reminder {{time}}',
   reminderBody: 'Starts at {{time}}',
   channelName: 'Schedule reminders',
+  pushChannelName: 'Schedule changes',
+  remindersLate: 'Reminders can be late until you allow Cuspid to set alarms',
 } as const;

@@ -9,6 +9,8 @@ export const settings = {
     undetermined: 'Off. Tap to turn on reminders.',
     denied: 'Off. Tap to open system settings.',
   },
+  exactAlarms: 'On-time reminders',
+  exactAlarmsHint: 'Android can delay reminders unless Cuspid is allowed under Alarms & reminders.',
   editDetails: 'Edit details',
   cancelRegistration: 'Cancel registration',
   cancelTitle: 'Cancel your registration?',

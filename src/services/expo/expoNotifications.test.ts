@@ -59,10 +59,11 @@ describe('notifications', () => {
     expect(trigger).toEqual({ type: 'date', date: REMINDER.triggersAt, channelId: 'reminders' });
   });
 
-  test('a channel is created on Android only', async () => {
+  test('the channels are created on Android only', async () => {
     await scheduleReminderRequest();
 
-    expect(expoModule.setNotificationChannelAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+    const channelIds = expoModule.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+    expect(channelIds).toEqual(Platform.OS === 'android' ? ['reminders', 'schedule-changes'] : []);
   });
 
   test('a scheduled reminder is listed unchanged', async () => {

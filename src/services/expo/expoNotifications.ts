@@ -10,9 +10,15 @@ import { getNotificationData } from './getNotificationData';
 import { toPermissionStatus } from './toPermissionStatus';
 import type { NotificationService } from '../notificationService';
 
-const CHANNEL_ID = 'reminders';
+const REMINDER_CHANNEL_ID = 'reminders';
+/** `defaultChannel` in app.json sends push messages here. */
+const PUSH_CHANNEL_ID = 'schedule-changes';
 
-const targetSchema = z.object({ eventId: z.string(), sessionId: z.string().nullable().default(null) });
+const targetSchema = z.object({
+  eventId: z.string(),
+  sessionId: z.string().nullable().default(null),
+  meetingId: z.string().optional(),
+});
 // iOS returns a date trigger as a relative interval, so the absolute time is kept in the notification's data.
 const reminderDataSchema = targetSchema.extend({ triggersAt: z.number() });
 
@@ -34,7 +40,7 @@ export function createExpoNotifications(): NotificationService {
     getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
     async requestPermission() {
       // Android shows the prompt only after a channel exists.
-      await createChannel();
+      await createChannels();
       return toPermissionStatus(await Notifications.requestPermissionsAsync());
     },
     async listReminders() {
@@ -47,23 +53,28 @@ export function createExpoNotifications(): NotificationService {
   };
 }
 
-async function createChannel(): Promise<void> {
+async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
     name: t('schedule.channelName'),
-    importance: Notifications.AndroidImportance.HIGH,
+    importance,
+  });
+  await Notifications.setNotificationChannelAsync(PUSH_CHANNEL_ID, {
+    name: t('schedule.pushChannelName'),
+    importance,
   });
 }
 
 async function scheduleReminder({ id, title, body, target, triggersAt }: Reminder): Promise<void> {
-  await createChannel();
+  await createChannels();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true, data: { ...target, triggersAt } },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: triggersAt,
-      channelId: CHANNEL_ID,
+      channelId: REMINDER_CHANNEL_ID,
     },
   });
 }
