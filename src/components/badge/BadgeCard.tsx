@@ -12,6 +12,8 @@ import type { Registration } from '@/types/api';
 import { AppText } from '../ui/AppText';
 import { Pill } from '../ui/Pill';
 
+/** A longer name is set in smaller type, so that the QR code stays in view on a small phone. */
+const MAX_TITLE_LENGTH = 24;
 const MAX_QR_SIZE = 304;
 const HORIZONTAL_MARGINS = 80;
 const MAX_HEIGHT_FRACTION = 0.38;
@@ -24,12 +26,17 @@ export function BadgeCard({ registration }: { registration: Registration }): Rea
   const { width, height } = useWindowDimensions();
   const qrSize = Math.floor(Math.min(MAX_QR_SIZE, width - HORIZONTAL_MARGINS, height * MAX_HEIGHT_FRACTION));
   const { badgeCode, badgeToken, checkedInAt, company, jobRole } = registration;
+  const name = formatFullName(registration);
 
   return (
     <View className="w-full max-w-sm items-center overflow-hidden rounded-3xl bg-card">
       <View className="my-4 h-2.5 w-14 rounded-full bg-border" />
-      <AppText variant="title" numberOfLines={3} className="px-4 text-center">
-        {formatFullName(registration)}
+      <AppText
+        variant={name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        numberOfLines={4}
+        className="px-4 text-center"
+      >
+        {name}
       </AppText>
       <AppText color="secondary" numberOfLines={2} className="px-4 text-center">
         {company}

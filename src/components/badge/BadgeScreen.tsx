@@ -50,11 +50,11 @@ function BadgeDisplay({
       <GradientBackdrop gradient={CITY_GRADIENTS[event.city]} />
       <TopInset />
       <ScrollView contentContainerClassName="grow items-center justify-center gap-4 px-6 py-4">
-        <View>
+        <View className="w-full">
           <AppText role="heading" variant="heading" color="onDark" numberOfLines={2} className="text-center">
             {event.name}
           </AppText>
-          <AppText variant="detail" color="onDark" className="text-center">
+          <AppText variant="detail" color="onDark" numberOfLines={1} className="text-center">
             {joinDetails(formatEventDates(event, now), event.venueName)}
           </AppText>
         </View>

@@ -30,8 +30,10 @@ export function SearchField({ placeholder, value, onChange, autoFocus }: SearchF
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        // Android would wrap a long placeholder.
+        numberOfLines={1}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        className="min-h-11 min-w-0 flex-1 font-normal text-[16px] text-content"
+        className="min-h-11 min-w-0 flex-1 pr-3 font-normal text-[16px] text-content"
       />
       {value !== '' && (
         <IconButton
