@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { MS_PER_SECOND } from '@/constants/time';
@@ -25,11 +26,14 @@ export function PersistentNotices(): ReactNode {
   );
 }
 
+/** These expire, so the keyboard must not cover them. */
 export function TransientNotices(): ReactNode {
   return (
-    <NoticeLayer>
-      <ToastNotice />
-    </NoticeLayer>
+    <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <NoticeLayer>
+        <ToastNotice />
+      </NoticeLayer>
+    </KeyboardStickyView>
   );
 }
 

@@ -36,7 +36,8 @@ export function Icon({ name, size = 24, color = 'content' }: IconProps): ReactNo
         weight={isFilled ? FILLED_WEIGHT : undefined}
         size={glyphSize}
         tintColor={palette[color]}
-        style={{ width: size, height: size }}
+        // From Android 14 large text scales less, so the glyph can be smaller than its box.
+        style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
       />
     </View>
   );

@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import type { Reminder } from '@/types/reminder';
+
 import { createExpoNotifications } from './expoNotifications';
 import { createExpoPushGateway } from './expoPushGateway';
 
@@ -45,8 +47,8 @@ function createPush(data: object) {
   return { request };
 }
 
-async function scheduleReminderRequest() {
-  await createExpoNotifications().scheduleReminder(REMINDER);
+async function scheduleReminderRequest(reminder: Reminder = REMINDER) {
+  await createExpoNotifications().scheduleReminder(reminder);
   return expoModule.scheduleNotificationAsync.mock.lastCall[0];
 }
 
@@ -70,6 +72,13 @@ describe('notifications', () => {
     expoModule.getAllScheduledNotificationsAsync.mockResolvedValueOnce([await scheduleReminderRequest()]);
 
     expect(await createExpoNotifications().listReminders()).toEqual([REMINDER]);
+  });
+
+  test('a reminder keeps the id of its meeting', async () => {
+    const reminder = { ...REMINDER, target: { eventId: 'event-1', sessionId: null, meetingId: 'slot-1' } };
+    expoModule.getAllScheduledNotificationsAsync.mockResolvedValue([await scheduleReminderRequest(reminder)]);
+
+    expect(await createExpoNotifications().listReminders()).toEqual([reminder]);
   });
 
   test('a permission that can still be requested is undetermined', async () => {
