@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { FakeExactAlarms } from '../fakes/FakeExactAlarms';
@@ -70,7 +70,8 @@ describe('an open sheet', () => {
   test('hides the screen below it from screen readers', async () => {
     await openSignOutSheet();
 
-    expect(screen.getAllByRole('heading')).toEqual([screen.getByText('Sign out of Cuspid?')]);
+    const row = screen.getByText('Notifications', { includeHiddenElements: true });
+    expect(isHiddenFromAccessibility(row)).toBe(true);
   });
 
   test('closes when another screen opens', async () => {
