@@ -4,14 +4,15 @@ use std::time::Duration;
 
 use axum::Router;
 use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
-use axum::http::{StatusCode, header};
+use axum::http::{HeaderValue, StatusCode, header};
 use axum::middleware::map_response;
 use axum::response::{IntoResponse, Response};
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::compression::predicate::{DefaultPredicate, Predicate, SizeAbove};
 use tower_http::compression::{CompressionLayer, CompressionLevel};
-use tower_http::cors::{Any, CorsLayer};
+use tower_http::cors::{AllowOrigin, Any, CorsLayer};
 use tower_http::request_id::{MakeRequestUuid, PropagateRequestIdLayer, SetRequestIdLayer};
+use tower_http::set_header::SetResponseHeaderLayer;
 use tower_http::timeout::TimeoutLayer;
 use tower_http::trace::{DefaultOnResponse, TraceLayer};
 use tracing::{Level, Span};
@@ -43,14 +44,16 @@ pub fn create_router(state: AppState) -> Router {
         CatchPanicLayer::custom(|_| AppError::internal("handler panicked").into_response()),
     );
     // The back office sets its own limits, because it accepts uploads.
-    let api_limits = (
+    let api_middleware = (
+        // A phone's HTTP cache would otherwise keep personal data on disk after sign-out.
+        SetResponseHeaderLayer::if_not_present(header::CACHE_CONTROL, HeaderValue::from_static("no-store")),
         DefaultBodyLimit::max(MAX_JSON_BODY_BYTES),
         map_response(replace_timeout_response),
         TimeoutLayer::with_status_code(StatusCode::REQUEST_TIMEOUT, request_timeout),
     );
 
     Router::from(create_api_router())
-        .layer(api_limits)
+        .layer(api_middleware)
         .merge(back_office::create_router(&state))
         .fallback(api::error::reject_unknown_route)
         .method_not_allowed_fallback(api::error::reject_unknown_method)
@@ -118,8 +121,12 @@ fn create_request_span(request: &Request) -> Span {
 }
 
 fn create_cors_layer(config: &ServeConfig) -> CorsLayer {
+    // `AllowOrigin::list` panics on a wildcard.
+    let has_wildcard = config.cors_origins.iter().any(|origin| origin == "*");
+    let origins =
+        if has_wildcard { AllowOrigin::any() } else { AllowOrigin::list(config.cors_origins.clone()) };
     CorsLayer::new()
-        .allow_origin(config.cors_origins.clone())
+        .allow_origin(origins)
         .allow_methods(Any)
         .allow_headers([header::AUTHORIZATION, header::CONTENT_TYPE, header::IF_NONE_MATCH])
         .expose_headers([header::DATE, header::ETAG, header::RETRY_AFTER])

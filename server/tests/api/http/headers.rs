@@ -68,3 +68,21 @@ async fn response_has_request_id() {
 
     response.assert_contains_header("x-request-id");
 }
+
+#[tokio::test]
+async fn wildcard_allows_any_origin() {
+    let app = TestApp::builder().with_flag("--cors-origins=*").start().await;
+
+    let response = app.server.get("/health").add_header(header::ORIGIN, "https://example.org").await;
+
+    response.assert_header(header::ACCESS_CONTROL_ALLOW_ORIGIN, "*");
+}
+
+#[tokio::test]
+async fn personal_data_is_not_cacheable() {
+    let fixture = EntranceFixture::create().await;
+
+    let response = fixture.attendee.get("/registrations").await;
+
+    response.assert_header(header::CACHE_CONTROL, "no-store");
+}
