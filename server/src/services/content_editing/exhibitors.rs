@@ -109,10 +109,12 @@ pub async fn delete_exhibitor(
 ) -> Result<(), AppError> {
     let transaction = db.begin().await?;
     let mut change = ContentChange::begin(&transaction, event_id, now).await?;
+    rows::get_content::<exhibitor::Entity>(&transaction, event_id, exhibitor_id).await?;
+    // A booking locks its slot and then references the exhibitor, so the opposite order would deadlock.
+    meetings::cancel_exhibitor_meetings(&transaction, exhibitor_id, now).await?;
     rows::lock_row::<exhibitor::Entity>(&change, exhibitor_id).await?;
     require_no_votes_or_leads(&transaction, exhibitor_id).await?;
 
-    meetings::cancel_exhibitor_meetings(&transaction, exhibitor_id, now).await?;
     staff::revoke_exhibitor_roles(&change, exhibitor_id).await?;
     let sponsors = sponsor::Entity::find()
         .filter(sponsor::Column::ExhibitorId.eq(exhibitor_id))

@@ -3,6 +3,7 @@ use cuspid_server::entities::{exhibitor, lead, meeting_slot, sponsor, staff_role
 use cuspid_server::services::content_editing::{
     SponsorInput, create_content, delete_exhibitor, delete_sponsor, withdraw_exhibitor,
 };
+use sea_orm::{ConnectionTrait, TransactionTrait};
 use serde_json::json;
 
 use super::{NOW, assert_error_code, assert_invalid_fields, create_representative_with_slot, list_rows};
@@ -64,6 +65,32 @@ async fn delete_exhibitor_rejects_exhibitor_with_votes() {
     let result = delete_exhibitor(&app.state.db, exhibitor.event_id, exhibitor.id, NOW).await;
 
     assert_error_code(result, "exhibitor_has_votes");
+}
+
+#[tokio::test]
+async fn delete_exhibitor_during_booking_does_not_deadlock() {
+    let (app, exhibitor, attendee) = start_with_exhibitor().await;
+    create_representative_with_slot(&app, &exhibitor).await;
+    let slot_id = list_rows::<meeting_slot::Entity>(&app).await[0].id;
+    let slot_lock = app.state.db.begin().await.unwrap();
+    slot_lock.execute_unprepared("SELECT FROM meeting_slots FOR UPDATE").await.unwrap();
+    let delete_after_booking_starts = async {
+        app.database.wait_for_blocked_statements(1).await;
+        delete_exhibitor(&app.state.db, exhibitor.event_id, exhibitor.id, NOW).await
+    };
+    let unlock_when_both_are_blocked = async {
+        app.database.wait_for_blocked_statements(2).await;
+        slot_lock.commit().await.unwrap();
+    };
+
+    let (booking, deletion, ()) = tokio::join!(
+        attendee.put(&format!("/meeting-slots/{slot_id}/booking")),
+        delete_after_booking_starts,
+        unlock_when_both_are_blocked
+    );
+
+    booking.assert_status_ok();
+    assert_error_code(deletion, "exhibitor_has_leads");
 }
 
 #[tokio::test]
