@@ -27,6 +27,12 @@ pub struct Model {
     pub revision: i64,
 }
 
+impl Model {
+    pub fn includes_date(&self, date: Date) -> bool {
+        (self.start_date..=self.end_date).contains(&date)
+    }
+}
+
 #[derive(Clone, Copy, Debug, EnumIter, DeriveRelation)]
 pub enum Relation {}
 

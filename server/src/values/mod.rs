@@ -1,7 +1,8 @@
-//! Parsing and normalisation of values that people type.
+//! Parsing, normalisation and formatting of values. Nothing here does I/O.
 
 pub mod date_time;
 pub mod email;
+pub mod fingerprint;
 pub mod mobile;
 pub mod short_code;
 pub mod spreadsheet_text;

@@ -10,8 +10,8 @@ use crate::entities::enums::{CpdCategory, SessionStatus, Stream};
 use crate::entities::{attendance, event, session, speaker};
 use crate::error::AppError;
 use crate::services::content_change::ContentChange;
-use crate::services::event_time::to_event_time;
-use crate::values::date_time::format_long_date;
+use crate::services::event_time::{get_end_time, to_event_time};
+use crate::values::date_time::{MAX_OVERNIGHT_DURATION, format_long_date};
 
 #[derive(Clone, Debug, PartialEq, Validate)]
 pub struct SessionInput {
@@ -36,6 +36,11 @@ pub struct SessionInput {
 fn validate_cpd_hours(hours: f64) -> Result<(), ValidationError> {
     let is_valid = (0.0..=8.0).contains(&hours) && (hours * 4.0).fract() == 0.0;
     require_condition(is_valid, "Enter 0 to 8 hours, in steps of 0.25")
+}
+
+fn create_outside_event_error(event: &event::Model) -> ValidationError {
+    let (first_day, last_day) = (format_long_date(event.start_date), format_long_date(event.end_date));
+    create_field_error(format!("Enter a date within the event, {first_day} to {last_day}"))
 }
 
 impl From<session::Model> for SessionInput {
@@ -68,11 +73,14 @@ impl ContentInput for SessionInput {
         // An unchanged start is accepted, so that a session can be cancelled after its day is removed.
         let is_start_unchanged = stored.is_some_and(|stored| stored.starts_at == self.starts_at);
         let start_date = to_event_time(event, self.starts_at)?.date();
-        if !is_start_unchanged && !(event.start_date..=event.end_date).contains(&start_date) {
-            let (first_day, last_day) =
-                (format_long_date(event.start_date), format_long_date(event.end_date));
-            let message = format!("Enter a date within the event, {first_day} to {last_day}");
-            errors.add("starts_at", create_field_error(message));
+        if !is_start_unchanged && !event.includes_date(start_date) {
+            errors.add("starts_at", create_outside_event_error(event));
+        }
+        // A session on the last day can pass midnight.
+        let is_end_unchanged = stored.is_some_and(|stored| stored.ends_at == self.ends_at);
+        let latest_end = get_end_time(event)?.max(self.starts_at + MAX_OVERNIGHT_DURATION);
+        if !is_end_unchanged && event.includes_date(start_date) && self.ends_at > latest_end {
+            errors.add("ends_at", create_outside_event_error(event));
         }
         require_no_errors(errors)
     }

@@ -45,8 +45,7 @@ pub async fn cancel_meetings_outside_event(
     let slots = Entity::find().inner_join(exhibitor::Entity).filter(exhibitor::Column::EventId.eq(event.id));
     let mut slot_ids = Vec::new();
     for slot in slots.all(transaction).await? {
-        let date = event_time::to_event_time(event, slot.starts_at)?.date();
-        if !(event.start_date..=event.end_date).contains(&date) {
+        if !event.includes_date(event_time::to_event_time(event, slot.starts_at)?.date()) {
             slot_ids.push(slot.id);
         }
     }

@@ -9,7 +9,7 @@ use jiff::{Timestamp, civil};
 use time::{Date, Duration, OffsetDateTime, PrimitiveDateTime, UtcOffset};
 pub use time_of_day::{TypedTime, format_time, parse_start_time, parse_time};
 
-const MAX_OVERNIGHT_DURATION: Duration = Duration::hours(12);
+pub const MAX_OVERNIGHT_DURATION: Duration = Duration::hours(12);
 const INSTANT_MESSAGE: &str = "Enter a date and a time, like 18/3/2027 9:30 am";
 
 /// Parses a date followed by a time. Without an offset, the time is local to `time_zone`.

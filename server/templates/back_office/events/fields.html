@@ -11,6 +11,9 @@
   {{ fields::input("startDate", "First day", input_type = "date") }}
   {{ fields::input("endDate", "Last day", input_type = "date") }}
 </div>
+{% if !form.get_value("version").is_empty() %}
+<p class="secondary">Changing the dates does not move any session. Meetings on a day that you remove are cancelled.</p>
+{% endif %}
 {% endcall %}
 
 {% call forms::section("Venue and geofence", "Attendees inside the geofence can check in without scanning the poster. Any map app gives the venue's coordinates.") %}

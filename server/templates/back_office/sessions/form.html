@@ -23,6 +23,9 @@
     {{ fields::input("startTime", "Starts", input_type = "time") }}
     {{ fields::input("endTime", "Ends", input_type = "time") }}
   </div>
+  {% if form.has_field("endsAt") %}
+  {{ fields::input("endsAt", "Last day", input_type = "date", hint = "Clear it for a one-day session.", is_optional = true) }}
+  {% endif %}
   <div class="field-row">
     {{ fields::input("room", "Room", is_optional = true) }}
     {{ fields::input("capacity", "Capacity", input_type = "number", is_optional = true) }}

@@ -1,5 +1,5 @@
 use axum::http::StatusCode;
-use cuspid_server::entities::event;
+use cuspid_server::entities::{event, session};
 use serde_json::Value;
 use time::macros::datetime;
 
@@ -24,6 +24,14 @@ async fn submit_new_event(browser: &Browser, slug: &str) -> Page {
     browser
         .submit_form_at("/admin/events/new", EDITOR, &[&EVENT_FIELDS[..], &[("slug", slug)]].concat())
         .await
+}
+
+/// Voting closed at 8:30 am, and the clock shows 9:00 am.
+async fn start_with_published_winners() -> BackOffice {
+    let office = BackOffice::start().await;
+    office.submit_editor("/settings", &[("votingClosesAt", "2027-03-18T08:30")]).await;
+    office.submit_action("/voting", "publish", &[]).await.assert_text("[role=status]", "Winners published");
+    office
 }
 
 async fn count_events_in_app(app: &TestApp) -> usize {
@@ -91,6 +99,38 @@ async fn voting_times_are_in_the_time_zone_of_the_chosen_city() {
     office.submit_editor("/settings", &EVENT_FIELDS).await;
 
     assert_eq!(office.get_only_row::<event::Entity>().await.voting_opens_at, datetime!(2027-10-14 9:00 +10));
+}
+
+#[tokio::test]
+async fn sessions_keep_their_local_times_when_the_city_changes() {
+    let office = BackOffice::start().await;
+    office.app.create_session(&office.event).await;
+
+    office.submit_editor("/settings", &[("city", "Brisbane")]).await;
+
+    let session = office.get_only_row::<session::Entity>().await;
+    assert_eq!(
+        session.starts_at..session.ends_at,
+        datetime!(2027-03-18 10:00 +10)..datetime!(2027-03-18 11:00 +10)
+    );
+}
+
+#[tokio::test]
+async fn reopening_voting_clears_the_published_winners() {
+    let office = start_with_published_winners().await;
+
+    office.submit_editor("/settings", &[("votingClosesAt", "2027-03-20T16:00")]).await;
+
+    assert_eq!(office.get_only_row::<event::Entity>().await.winning_exhibitor_ids, None);
+}
+
+#[tokio::test]
+async fn an_edit_that_leaves_voting_closed_keeps_the_published_winners() {
+    let office = start_with_published_winners().await;
+
+    office.submit_editor("/settings", &[("votingClosesAt", "2027-03-18T08:45")]).await;
+
+    assert!(office.get_only_row::<event::Entity>().await.winning_exhibitor_ids.is_some());
 }
 
 #[tokio::test]

@@ -32,6 +32,19 @@ async fn a_new_session_can_pass_midnight_in_the_events_time_zone() {
 }
 
 #[tokio::test]
+async fn an_edit_keeps_the_end_of_a_session_that_spans_several_days() {
+    let office = BackOffice::start().await;
+    let ends_at = datetime!(2027-03-20 17:00 +11);
+    let session =
+        office.app.create_session_with(&office.event, |session| session.ends_at = Set(ends_at)).await;
+
+    office.submit_editor(format!("/sessions/{}", session.id), &[("title", "Exhibition")]).await;
+
+    let session = office.get_only_row::<session::Entity>().await;
+    assert_eq!((session.title.as_str(), session.ends_at), ("Exhibition", ends_at));
+}
+
+#[tokio::test]
 async fn an_invalid_value_is_kept_and_marked() {
     let (office, _, subpath) = start_with_session().await;
     let invalid_values = [

@@ -98,3 +98,13 @@ async fn import_rejects_afternoon_end_without_pm() {
 
     assert_eq!(list_error_cells(&report), [(2, "end_time", "1:00")]);
 }
+
+#[tokio::test]
+async fn import_rejects_end_date_outside_event() {
+    let fixture = Fixture::start().await;
+    let file = "title,date,start_time,end_time\nKeynote,18/3/27,9:00,18/3/28 10:00";
+
+    let report = fixture.try_import(Kind::Sessions, file).await;
+
+    assert_eq!(list_error_cells(&report), [(2, "end_time", "18/3/28 10:00")]);
+}

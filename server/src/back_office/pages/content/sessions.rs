@@ -85,6 +85,11 @@ impl ContentForm for SessionInput {
     fn into_form(self, event: &EventView) -> Result<Form, AppError> {
         let local_start = event_time::to_event_time(event, self.starts_at)?;
         let local_end = event_time::to_event_time(event, self.ends_at)?;
+        let time_zone = event_time::get_time_zone(event)?;
+        let implied_end =
+            to_end_instant(local_start.date(), local_start, local_end.time().into(), &time_zone);
+        // An imported session can span several days, which the end time alone cannot express.
+        let end_date = (implied_end != Ok(local_end)).then_some(local_end.date());
         Ok(Form::default()
             .with_value("title", self.title)
             .with_value("description", self.description)
@@ -92,6 +97,7 @@ impl ContentForm for SessionInput {
             .with_value("startsAt", local_start.date())
             .with_value("startTime", format_time(local_start.time()))
             .with_value("endTime", format_time(local_end.time()))
+            .with_values("endsAt", end_date)
             .with_value("room", self.room)
             .with_values("capacity", self.capacity)
             .with_value("cpdHours", self.cpd_hours)
@@ -102,11 +108,15 @@ impl ContentForm for SessionInput {
 
     fn read_input(form: &Form, event: &EventView) -> Result<Self, AppError> {
         let time_zone = event_time::get_time_zone(event)?;
-        // The date input is named `startsAt` so that it shows the error for a date outside the event.
+        // The date inputs are named after the instants, so that they show the errors of `check_fields`.
         let date = form.parse_field("startsAt", parse_date)?;
         let starts_at =
             form.parse_field("startTime", |time| to_instant(date, parse_start_time(time)?, &time_zone))?;
-        let parse_end = |time: &str| to_end_instant(date, starts_at, parse_time(time)?, &time_zone);
+        let end_date = form.read_optional("endsAt", |form, name| form.parse_field(name, parse_date))?;
+        let parse_end = |time: &str| match end_date {
+            Some(end_date) => to_instant(end_date, parse_time(time)?, &time_zone),
+            None => to_end_instant(date, starts_at, parse_time(time)?, &time_zone),
+        };
         Ok(Self {
             title: form.read_text("title")?,
             description: form.read_text("description")?,

@@ -1,11 +1,11 @@
 mod input;
+mod time_zone_change;
 
 pub use input::{DEFAULT_GEOFENCE_METERS, EventInput, get_city_time_zone};
 use sea_orm::{
     ActiveModelTrait, ColumnTrait, DatabaseConnection, DatabaseTransaction, DbErr, EntityTrait,
     IntoActiveModel, QueryFilter, QuerySelect, SqlErr, TransactionTrait,
 };
-use sha2::{Digest, Sha256};
 use time::OffsetDateTime;
 use uuid::Uuid;
 
@@ -14,13 +14,14 @@ use crate::entities::{event, registration};
 use crate::error::AppError;
 use crate::services::content_change::ContentChange;
 use crate::services::event_time::to_event_time;
-use crate::services::meetings;
+use crate::services::{meetings, votes};
 use crate::values::date_time::format_long_date;
+use crate::values::fingerprint::calculate_fingerprint;
 use crate::values::short_code::generate_short_code;
 
 /// Identifies the values of the event's form. `event.revision` cannot: it also counts content changes.
 pub fn calculate_event_version(event: &event::Model) -> String {
-    hex::encode(Sha256::digest(format!("{:?}", EventInput::from(event.clone()))))
+    calculate_fingerprint(&EventInput::from(event.clone()))
 }
 
 pub async fn create_event(
@@ -35,6 +36,7 @@ pub async fn create_event(
 }
 
 /// `expected_version` is the result of `calculate_event_version` when the form was opened.
+/// Sessions keep their local times when the time zone changes.
 pub async fn update_event(
     db: &DatabaseConnection,
     event_id: Uuid,
@@ -74,8 +76,12 @@ async fn edit_stored_event(
     create_input: impl FnOnce(event::Model) -> Result<EventInput, AppError>,
 ) -> Result<event::Model, AppError> {
     let transaction = db.begin().await?;
-    let change = ContentChange::begin(&transaction, event_id, now).await?;
+    let mut change = ContentChange::begin(&transaction, event_id, now).await?;
     let input = create_input(change.event.clone())?;
+    if input.timezone != change.event.timezone {
+        input.check_fields()?;
+        time_zone_change::keep_local_session_times(&mut change, &input.timezone).await?;
+    }
     let event = save_event(change, input).await?;
     transaction.commit().await?;
     Ok(event)
@@ -99,6 +105,11 @@ pub async fn insert_event(
 pub async fn save_event(mut change: ContentChange<'_>, input: EventInput) -> Result<event::Model, AppError> {
     input.check_fields()?;
     let mut event = input.into_model(Some(&change.event));
+    if event.voting_closes_at != change.event.voting_closes_at && !votes::is_voting_closed(&event, change.now)
+    {
+        // Voting has reopened, so further votes can change the result.
+        event.winning_exhibitor_ids = None;
+    }
     if event != change.event {
         check_event_update(change.transaction, &change.event, &event).await?;
         event.revision = change.claim_revision();
@@ -140,7 +151,7 @@ async fn check_event_update(
     }
     for check_in in [first_check_in, last_check_in] {
         let date = to_event_time(after, check_in)?.date();
-        if !(after.start_date..=after.end_date).contains(&date) {
+        if !after.includes_date(date) {
             let message = format!(
                 "People checked in on {}, so the dates must include that day. Another show needs its own slug",
                 format_long_date(date)
