@@ -107,6 +107,9 @@ fn format_report(kind: Kind, report: &ImportReport, is_dry_run: bool) -> String 
     if !report.created_speakers.is_empty() {
         lines.push(format!("speakers: {} created", report.created_speakers.len()));
     }
+    if report.recipient_count > 0 {
+        lines.push(format!("users to notify: {}", report.recipient_count));
+    }
     lines.push(format!(
         "{kind}: {} created, {} changed, {} unchanged, {} not in the file",
         report.created.len(),

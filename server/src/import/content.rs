@@ -101,6 +101,7 @@ pub async fn import_content<S: ContentSheet>(
     if report.errors.is_empty() {
         sheet.save_references(&mut change, &mut report).await?;
         save_rows(&mut change, edits).await?;
+        report.recipient_count = change.count_recipients().await?;
     }
     change.finish().await?;
     Ok(report)

@@ -17,6 +17,8 @@ pub struct ImportReport {
     /// Names in the `speakers` column that match no stored speaker.
     pub created_speakers: Vec<String>,
     pub ignored_columns: Vec<String>,
+    /// The number of users who get a notice of a moved or cancelled session.
+    pub recipient_count: u64,
     /// Nothing is imported unless this is empty.
     pub errors: Vec<RowError>,
 }

@@ -9,7 +9,7 @@ use time::OffsetDateTime;
 use uuid::Uuid;
 
 use super::notices::program_changes::ProgramChangeJob;
-use super::notices::session_change::{SessionChange, detect_session_change};
+use super::notices::session_change::{SessionChange, count_change_recipients, detect_session_change};
 use crate::entities::{event, session, tombstone};
 use crate::error::AppError;
 use crate::gateways::{change_notifications, job_queue};
@@ -48,6 +48,14 @@ impl<'a> ContentChange<'a> {
     /// `finish` notifies the users who starred the session, if its time, room or status changed.
     pub fn record_session_edit(&mut self, before: &session::Model, after: &session::Model) {
         self.session_changes.extend(detect_session_change(before, Some(after), self.now));
+    }
+
+    /// Counts the users whom `finish` will notify of the recorded session edits.
+    pub async fn count_recipients(&self) -> Result<u64, AppError> {
+        if !self.event.is_published || self.session_changes.is_empty() {
+            return Ok(0);
+        }
+        count_change_recipients(self.transaction, &self.session_changes).await
     }
 
     /// Call before deleting `session`, because its stars are deleted with it. Leaves its tombstone.

@@ -18,6 +18,13 @@ pub fn format_quantity(count: impl Display, singular: &str, plural: &str) -> Str
     format!("{count} {}", if count == "1" { singular } else { plural })
 }
 
+pub fn format_recipient_count(recipient_count: u64) -> String {
+    match recipient_count {
+        0 => "Nobody will be notified.".to_owned(),
+        count => format!("{} will be notified.", format_quantity(count, "person", "people")),
+    }
+}
+
 /// Returns 0 when `total` is 0.
 pub fn calculate_percentage(part: u64, total: u64) -> f64 {
     if total == 0 { 0.0 } else { part as f64 * 100.0 / total as f64 }

@@ -90,8 +90,7 @@ impl SessionChange {
         if let Some(user_ids) = &self.captured_user_ids {
             return Ok(user_ids.clone());
         }
-        let user_ids = select_stars(self.session_id).select_only().column(starred_session::Column::UserId);
-        Ok(user_ids.into_tuple().all(db).await?)
+        Ok(select_recipient_ids(vec![self.session_id]).into_tuple().all(db).await?)
     }
 }
 
@@ -105,9 +104,21 @@ pub async fn count_session_recipients(
     if !event.is_published || session.ends_at <= now {
         return Ok(0);
     }
-    Ok(select_stars(session.id).count(db).await?)
+    Ok(select_recipient_ids(vec![session.id]).count(db).await?)
 }
 
-fn select_stars(session_id: Uuid) -> Select<starred_session::Entity> {
-    starred_session::Entity::find().filter(starred_session::Column::SessionId.eq(session_id))
+/// Counts each user once, however many of `changes` they starred.
+pub async fn count_change_recipients(
+    db: &impl ConnectionTrait,
+    changes: &[SessionChange],
+) -> Result<u64, AppError> {
+    Ok(select_recipient_ids(changes.iter().map(|change| change.session_id).collect()).count(db).await?)
+}
+
+fn select_recipient_ids(session_ids: Vec<Uuid>) -> Select<starred_session::Entity> {
+    starred_session::Entity::find()
+        .select_only()
+        .column(starred_session::Column::UserId)
+        .distinct()
+        .filter(starred_session::Column::SessionId.eq_any(session_ids))
 }

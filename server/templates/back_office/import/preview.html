@@ -75,8 +75,11 @@
 {% else %}
   {% if !has_changes %}
     {% call ui::note("success", "check_circle") %}This file changes nothing, so there is nothing to import.{% endcall %}
-  {% else if may_notify_attendees() %}
-    {% call ui::note("info", "notifications") %}If this moves or cancels a session that is still to come, everyone who starred it is notified.{% endcall %}
+  {% else if changes_published_sessions() %}
+    {% call ui::note("info", "notifications") %}
+    <strong>{{ text::format_recipient_count(*report.recipient_count) }}</strong>
+    Only people who starred an upcoming session whose time, room or status changes get a notice.
+    {% endcall %}
   {% endif %}
   <dl class="statistics">
     {{ statistic("To create", report.created.len()) }}

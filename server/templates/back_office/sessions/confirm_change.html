@@ -26,7 +26,7 @@
     {{ version("From", before, "neutral") }}
     {{ version("To", after, "primary") }}
   </dl>
-  {% call ui::note("info", "notifications") %}<strong>{{ recipients }}</strong> The notice goes to those who starred this session.{% endcall %}
+  {% call ui::note("info", "notifications") %}<strong>{{ recipients }}</strong> Only people who starred this session get a notice.{% endcall %}
   <div class="row">
     <button class="button primary" name="confirmed" value="true">Save and notify</button>
     <button class="button plain" name="keepEditing" value="true">Keep editing</button>

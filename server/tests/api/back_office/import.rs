@@ -34,6 +34,28 @@ async fn a_preview_shows_old_and_new_values() {
 }
 
 #[tokio::test]
+async fn a_preview_says_how_many_people_will_be_notified() {
+    let office = BackOffice::start().await;
+    office.add_star(&office.app.create_session(&office.event).await).await;
+
+    let page = preview_sessions(&office, CHANGED_ROOM_FILE).await;
+
+    page.assert_text(".alert", "1 person will be notified.");
+}
+
+#[tokio::test]
+async fn a_new_star_does_not_make_a_preview_stale() {
+    let office = BackOffice::start().await;
+    let session = office.app.create_session(&office.event).await;
+    let preview = preview_sessions(&office, CHANGED_ROOM_FILE).await;
+    office.add_star(&session).await;
+
+    office.browser.submit_form(&preview, "#apply", &[]).await;
+
+    assert_eq!(office.get_only_row::<session::Entity>().await.room, "Theatre B");
+}
+
+#[tokio::test]
 async fn a_preview_lists_stored_rows_that_the_file_lacks() {
     let office = BackOffice::start().await;
     let session = office.app.create_session(&office.event).await;

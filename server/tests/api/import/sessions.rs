@@ -205,3 +205,19 @@ async fn import_saves_more_values_than_one_statement_can_bind() {
 
     assert_eq!(fixture.list_rows::<session::Entity>().await.len(), 4000);
 }
+
+#[tokio::test]
+async fn report_counts_user_with_two_moved_sessions_once() {
+    let fixture = Fixture::start().await;
+    let file =
+        "title,date,start_time,end_time,room\nKeynote,19/3/27,9am,10am,Hall 1\nPanel,19/3/27,2pm,3pm,Hall 1";
+    fixture.import_file(Kind::Sessions, file).await;
+    let user = fixture.app.create_user().await;
+    for session in fixture.list_rows::<session::Entity>().await {
+        user.put(&format!("/schedule/{}", session.id)).expect_success().await;
+    }
+
+    let report = fixture.import_file(Kind::Sessions, file.replace("Hall 1", "Hall 2")).await;
+
+    assert_eq!(report.recipient_count, 1);
+}

@@ -5,7 +5,7 @@ use axum::response::Response;
 
 use super::editor::Editor;
 use crate::back_office::context::{EventView, Shell};
-use crate::back_office::display::text::format_quantity;
+use crate::back_office::display::text::format_recipient_count;
 use crate::back_office::form::Form;
 use crate::back_office::response::{PageError, render_page};
 use crate::entities::enums::SessionStatus;
@@ -31,10 +31,9 @@ pub async fn describe_recipients(
     event: &EventView,
     session: &session::Model,
 ) -> Result<String, AppError> {
-    Ok(match notices::count_session_recipients(&state.db, event, session, state.clock.now()).await? {
-        0 => "Nobody will be notified.".to_owned(),
-        count => format!("{} will be notified.", format_quantity(count, "person", "people")),
-    })
+    notices::count_session_recipients(&state.db, event, session, state.clock.now())
+        .await
+        .map(format_recipient_count)
 }
 
 /// Returns `None` for a draft event, and for an edit that sends no notice.

@@ -5,7 +5,6 @@ use axum::extract::State;
 use axum::http::StatusCode;
 use bytes::Bytes;
 use clap::ValueEnum;
-use sha2::{Digest, Sha256};
 use uuid::Uuid;
 
 use super::get_base_url;
@@ -19,6 +18,7 @@ use crate::error::AppError;
 use crate::import::{self, ImportReport, ImportRequest, Kind};
 use crate::services::organisers::uploads;
 use crate::state::AppState;
+use crate::values::fingerprint::calculate_fingerprint;
 
 /// Each section of the preview lists at most this many rows.
 const MAX_LISTED_ROW_COUNT: usize = 500;
@@ -57,7 +57,7 @@ struct PreviewPage {
 }
 
 impl PreviewPage {
-    fn may_notify_attendees(&self) -> bool {
+    fn changes_published_sessions(&self) -> bool {
         let is_published = self.event.as_ref().is_some_and(|event| event.is_published);
         is_published && self.kind == Kind::Sessions && !self.report.changed.is_empty()
     }
@@ -115,8 +115,10 @@ pub async fn apply_import(
     ))
 }
 
+/// Omits `recipient_count`, which changes whenever an attendee stars one of the sessions.
 fn calculate_version(report: &ImportReport) -> String {
-    hex::encode(Sha256::digest(format!("{report:?}")))
+    let ImportReport { created, changed, missing, created_speakers, errors, .. } = report;
+    calculate_fingerprint(&(created, changed, missing, created_speakers, errors))
 }
 
 fn render_preview(
