@@ -82,6 +82,8 @@ fn list_desk_routes() -> Vec<Route> {
         ("/registrations/{id}", get(detail::show_registration).post(actions::add_attendance)),
         ("/registrations/{id}/edit", get(forms::show_edit_form).post(forms::correct_details)),
         ("/registrations/{id}/check-in", post(actions::check_in_attendee)),
+        ("/registrations/{id}/cancel", post(actions::cancel_registration)),
+        ("/registrations/{id}/reinstate", post(actions::reinstate_registration)),
         ("/registrations/{id}/reissue-badge", post(actions::reissue_badge)),
         ("/registrations/{id}/clear-lockout", post(actions::clear_lockout)),
         ("/registrations/{id}/void-attendance", post(actions::void_attendance)),

@@ -36,6 +36,7 @@
             {% call forms::confirmation(dialog_id, event.get_url("/staff/revoke"), "Revoke this role?", "Revoke role") %}
             <input type="hidden" name="email" value="{{ staff_role.email }}">
             <p><strong>{{ staff_role.email }}</strong> loses the role at once. If they have been scanning offline, let their phone sync first.</p>
+            {% if exhibitor.is_some() %}<p>Their meetings are cancelled. Their leads stay with the exhibitor.</p>{% endif %}
             {% endcall %}
           </td>
         </tr>

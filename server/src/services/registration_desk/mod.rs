@@ -21,6 +21,7 @@ use crate::entities::{attendance, session, user};
 use crate::error::AppError;
 use crate::gateways::change_notifications::notify_user_changed;
 use crate::values::email::Email;
+use crate::values::fingerprint::calculate_fingerprint;
 use crate::values::short_code::generate_short_code;
 
 /// A registration of any status, with its owner's email.
@@ -73,11 +74,12 @@ pub async fn register_walk_in(
     Ok(registration)
 }
 
-pub fn get_version(registration: &registration::Model) -> String {
-    registration.updated_at.unix_timestamp_nanos().to_string()
+/// Identifies the values of the form. `updated_at` cannot: a check-in also changes it.
+pub fn calculate_version(registration: &registration::Model) -> String {
+    calculate_fingerprint(&RegistrationDetails::from(registration.clone()))
 }
 
-/// Rejects the update unless `expected_version` is still the result of `get_version`.
+/// Rejects the update unless `expected_version` is still the result of `calculate_version`.
 pub async fn correct_details(
     db: &DatabaseConnection,
     registration: &registration::Model,
@@ -88,13 +90,33 @@ pub async fn correct_details(
     let transaction = db.begin().await?;
     let stored =
         registrations::lock_own_registration(&transaction, registration.user_id, registration.id).await?;
-    if get_version(&stored) != expected_version {
+    if calculate_version(&stored) != expected_version {
         let message = "This registration changed while you were editing.";
         return Err(AppError::unprocessable("stale_edit", message));
     }
     registrations::update_locked_registration(&transaction, stored, update, now).await?;
     notify_user_changed(&transaction, registration.user_id).await?;
     Ok(transaction.commit().await?)
+}
+
+pub async fn cancel_registration(
+    db: &DatabaseConnection,
+    registration: &registration::Model,
+    now: OffsetDateTime,
+) -> Result<(), AppError> {
+    registrations::cancel_registration(db, registration.user_id, registration.id, now).await?;
+    notify_user_changed(db, registration.user_id).await
+}
+
+/// Reactivates a cancelled registration with its stored details and a new badge.
+pub async fn reinstate_registration(
+    db: &DatabaseConnection,
+    registration: &registration::Model,
+    now: OffsetDateTime,
+) -> Result<(), AppError> {
+    let details = registration.clone().into();
+    registrations::register_user(db, registration.user_id, registration.event_id, details, now).await?;
+    notify_user_changed(db, registration.user_id).await
 }
 
 /// Replaces the badge token and code, so that a lost badge stops working.

@@ -11,7 +11,7 @@ use crate::values::mobile::normalise_mobile;
 const MAX_CPD_NUMBER_LENGTH: usize = 30;
 const MOBILE_MESSAGE: &str = "Enter an Australian mobile, like 0491 570 156";
 
-#[derive(Validate)]
+#[derive(Debug, Validate)]
 pub struct RegistrationDetails {
     #[validate(length(min = 1, max = 60, message = "Enter a first name of up to 60 characters"))]
     pub first_name: String,
@@ -26,6 +26,15 @@ pub struct RegistrationDetails {
     /// An empty string is stored as NULL.
     #[validate(custom(function = validate_cpd_number))]
     pub cpd_number: Option<String>,
+}
+
+impl From<registration::Model> for RegistrationDetails {
+    fn from(stored: registration::Model) -> Self {
+        let registration::Model {
+            first_name, last_name, job_role, company, state, mobile, cpd_number, ..
+        } = stored;
+        Self { first_name, last_name, job_role, company, state, mobile, cpd_number }
+    }
 }
 
 impl RegistrationDetails {

@@ -56,11 +56,17 @@
       {% call forms::confirmation("reissue", url ~ "/reissue-badge", "Reissue this badge?", "Reissue badge") %}
       <p>The current QR code and badge code stop working. Their app shows the new badge the next time it is online.</p>
       {% endcall %}
+      {% if registration.status == RegistrationStatus::Registered %}
+      <button class="button danger" data-dialog="cancel">{{ ui::icon("block") }}Cancel registration</button>
+      {% call forms::confirmation("cancel", url ~ "/cancel", "Cancel this registration?", "Cancel registration") %}
+      <p>Their badge stops working, their votes stop counting and their meetings are cancelled.</p>
+      {% endcall %}
+      {% endif %}
     </div>
   {% else %}
     <div class="card">
-      {% call ui::empty_state("qr_code_2", "No badge", "This registration was cancelled. Registering the same email again issues a new badge.") %}
-      <a class="button tinted" href="{{ event.get_url("/registrations/new") }}">Register a walk-in</a>
+      {% call ui::empty_state("qr_code_2", "No badge", "This registration was cancelled. Registering again issues a new badge with the same details.") %}
+      {% call forms::action_button(url ~ "/reinstate", "tinted") %}Register again{% endcall %}
       {% endcall %}
     </div>
   {% endif %}

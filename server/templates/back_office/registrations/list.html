@@ -29,7 +29,7 @@
         {{ status_link("cancelled", "Cancelled") }}
       </nav>
     </div>
-    {% call lists::results("Try part of a name or company. To search by email, include the @.") %}
+    {% call lists::results("Try part of a name, company or email, or a whole mobile number or badge code.") %}
     <thead><tr><th>Name</th><th>Practice or company</th><th>Status</th><th>Arrived</th></tr></thead>
     <tbody>
       {% for Attendee { registration, email } in page.items %}

@@ -110,6 +110,18 @@ async fn a_form_does_not_overwrite_an_edit_that_commits_during_its_submission() 
 }
 
 #[tokio::test]
+async fn a_check_in_does_not_make_an_open_form_stale() {
+    let (office, _, subpath) = start_with_attendee().await;
+    let form_page = office.open_page(format!("{subpath}/edit")).await;
+    office.app.clock.advance_time(Duration::MINUTE);
+    office.submit_action(subpath, "check-in", &[]).await;
+
+    office.browser.submit_form(&form_page, EDITOR, &[("lastName", "Rahman")]).await;
+
+    assert_eq!(office.get_only_row::<registration::Entity>().await.last_name, "Rahman");
+}
+
+#[tokio::test]
 async fn a_check_in_shows_its_time_at_the_venue() {
     let (office, _, subpath) = start_with_attendee().await;
 
@@ -162,6 +174,25 @@ async fn a_cancelled_registration_shows_no_badge() {
 
     page.assert_text("h2", "No badge");
     assert!(!page.has_element(".qr-code"));
+}
+
+#[tokio::test]
+async fn a_cancellation_at_the_desk_shows_in_the_app() {
+    let (office, user, subpath) = start_with_attendee().await;
+
+    office.submit_action(subpath, "cancel", &[]).await;
+
+    assert_eq!(user.get("/registrations").await.json::<Value>()[0]["status"], "cancelled");
+}
+
+#[tokio::test]
+async fn a_reinstated_registration_has_a_badge_with_its_stored_details() {
+    let (office, user, subpath) = start_with_attendee().await;
+    user.delete(&subpath).expect_success().await;
+
+    let page = office.submit_action(subpath, "reinstate", &[]).await;
+
+    page.assert_text(".badge", "Priya Raman Swan River Dental");
 }
 
 #[tokio::test]

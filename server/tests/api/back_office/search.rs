@@ -54,6 +54,16 @@ async fn a_registration_is_found_by_each_of_its_identifiers() {
 }
 
 #[tokio::test]
+async fn a_registration_is_found_by_part_of_its_email_without_the_at_sign() {
+    let office = BackOffice::start().await;
+    let (user, _) = office.app.register_attendee(&office.event).await;
+    office.create_registration_with(|row| row.last_name = Set("Walsh".to_owned())).await;
+    let (local_part, _) = user.email.split_once('@').unwrap();
+
+    assert_eq!(search_list(&office, "/registrations", local_part).await, ["Priya Raman"]);
+}
+
+#[tokio::test]
 async fn search_gives_no_character_a_special_meaning() {
     let office = BackOffice::start().await;
     office.app.register_attendee(&office.event).await;

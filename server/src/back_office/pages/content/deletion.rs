@@ -28,8 +28,8 @@ pub struct DeletionAlternative {
 }
 
 #[derive(Template)]
-#[template(path = "back_office/content/refused_deletion.html")]
-struct RefusedDeletionPage {
+#[template(path = "back_office/content/rejected_deletion.html")]
+struct RejectedDeletionPage {
     shell: Shell,
     event: EventView,
     noun: &'static str,
@@ -51,7 +51,7 @@ pub async fn delete_row<I: ContentForm>(
         Err(AppError::Unprocessable { message: reason, .. }) => {
             let removal = I::describe_removal(&state, &event, &stored).await?;
             let row_url = event.get_url(format!("{}/{id}", I::LIST_PATH));
-            let page = RefusedDeletionPage { shell, event, noun: I::Entity::NOUN, row_url, reason, removal };
+            let page = RejectedDeletionPage { shell, event, noun: I::Entity::NOUN, row_url, reason, removal };
             render_page_with_status(StatusCode::UNPROCESSABLE_ENTITY, page)
         }
         Err(error) => Err(error.into()),

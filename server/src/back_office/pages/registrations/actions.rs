@@ -27,6 +27,26 @@ pub async fn check_in_attendee(
     redirect_with_outcome(&desk.get_url(), outcome, "Checked in.")
 }
 
+pub async fn cancel_registration(
+    State(state): State<AppState>,
+    desk: DeskContext,
+    _: VerifiedForm,
+) -> Response {
+    let registration = &desk.attendee.registration;
+    let outcome = registration_desk::cancel_registration(&state.db, registration, state.clock.now()).await;
+    redirect_with_outcome(&desk.get_url(), outcome, "Registration cancelled. Its badge no longer works.")
+}
+
+pub async fn reinstate_registration(
+    State(state): State<AppState>,
+    desk: DeskContext,
+    _: VerifiedForm,
+) -> Response {
+    let registration = &desk.attendee.registration;
+    let outcome = registration_desk::reinstate_registration(&state.db, registration, state.clock.now()).await;
+    redirect_with_outcome(&desk.get_url(), outcome, "Registered again, with a new badge.")
+}
+
 pub async fn reissue_badge(State(state): State<AppState>, desk: DeskContext, _: VerifiedForm) -> Response {
     let outcome =
         registration_desk::reissue_badge(&state.db, &desk.attendee.registration, state.clock.now()).await;

@@ -14,7 +14,7 @@ use crate::back_office::response::{PageResult, render_page_with_status};
 use crate::entities::enums::{AustralianState, JobRole};
 use crate::entities::registration;
 use crate::error::AppError;
-use crate::services::registration_desk::{self, get_version};
+use crate::services::registration_desk::{self, calculate_version};
 use crate::services::registrations::{RegistrationDetails, RegistrationUpdate};
 use crate::state::AppState;
 use crate::values::mobile::format_mobile;
@@ -58,7 +58,7 @@ pub async fn show_edit_form(shell: Shell, desk: DeskContext) -> PageResult {
         .with_value("state", registration.state.to_value())
         .with_value("mobile", format_mobile(&registration.mobile))
         .with_values("cpdNumber", &registration.cpd_number)
-        .with_value(VERSION_FIELD, get_version(registration));
+        .with_value(VERSION_FIELD, calculate_version(registration));
     render_edit_form(shell, desk, form)
 }
 
@@ -71,7 +71,7 @@ pub async fn correct_details(
     match save_details(&state, &desk.attendee.registration, &form).await {
         Ok(()) => Ok(redirect_with_success(&desk.get_url(), "Details saved.")),
         Err(error) => {
-            let form = form.with_edit_error(error, get_version(&desk.attendee.registration));
+            let form = form.with_edit_error(error, calculate_version(&desk.attendee.registration));
             render_edit_form(shell, desk, form)
         }
     }
