@@ -93,6 +93,7 @@ async fn open_socket_resumes_after_database_was_unreachable() {
     start_change_listener(&app.state).await.unwrap();
     let mut socket = connect_user(&app, &app.create_user().await).await;
     proxy.set_mode(ProxyMode::Disconnect);
+    proxy.wait_until_disconnected().await;
     add_speaker(&editor, &event).await;
 
     proxy.set_mode(ProxyMode::Forward);

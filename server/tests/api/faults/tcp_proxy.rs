@@ -8,6 +8,8 @@ use tokio::net::{TcpListener, TcpStream};
 use tokio::sync::watch;
 use url::Url;
 
+use crate::support::wait_until;
+
 const DEFAULT_POSTGRES_PORT: u16 = 5432;
 
 #[derive(Clone, Copy, PartialEq)]
@@ -46,6 +48,12 @@ impl TcpProxy {
 
     pub fn set_mode(&self, mode: ProxyMode) {
         self.mode.send_replace(mode);
+    }
+
+    /// A connection's task misses a mode that is replaced before the task next runs.
+    pub async fn wait_until_disconnected(&self) {
+        // The task that accepts connections holds the remaining receiver.
+        wait_until("every proxied connection is closed", async || self.mode.receiver_count() == 1).await;
     }
 }
 
