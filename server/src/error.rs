@@ -43,6 +43,14 @@ impl AppError {
         Self::NotFound { code, message: message.into() }
     }
 
+    pub fn unknown_route() -> Self {
+        Self::not_found("not_found", "There is nothing at this address.")
+    }
+
+    pub fn timeout(cause: impl std::fmt::Display) -> Self {
+        Self::Unavailable { message: "That took too long. Please try again.", cause: cause.to_string() }
+    }
+
     pub fn unprocessable(code: &'static str, message: impl Into<String>) -> Self {
         Self::Unprocessable { code, message: message.into() }
     }

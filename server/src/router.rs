@@ -138,6 +138,5 @@ async fn replace_timeout_response(response: Response) -> Response {
     if response.status() != StatusCode::REQUEST_TIMEOUT {
         return response;
     }
-    let cause = "request exceeded REQUEST_TIMEOUT_SECONDS".to_owned();
-    AppError::Unavailable { message: "That took too long. Please try again.", cause }.into_response()
+    AppError::timeout("request exceeded REQUEST_TIMEOUT_SECONDS").into_response()
 }

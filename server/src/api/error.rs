@@ -54,7 +54,7 @@ impl IntoResponse for AppError {
 }
 
 pub async fn reject_unknown_route() -> AppError {
-    AppError::not_found("not_found", "There is nothing at this address.")
+    AppError::unknown_route()
 }
 
 pub async fn reject_unknown_method() -> (StatusCode, Json<ErrorBody>) {

@@ -7,7 +7,8 @@ use axum::response::IntoResponse;
 use sha2::{Digest, Sha256};
 
 use super::context::PagePath;
-use super::response::{PageResult, create_not_found_error};
+use super::response::PageResult;
+use crate::error::AppError;
 
 const STYLESHEET: &str = concat!(
     include_str!("../../static/styles/tokens.css"),
@@ -44,7 +45,7 @@ pub fn get_asset_url(name: &str) -> String {
 
 pub async fn get_asset(PagePath((version, requested_name)): PagePath<(String, String)>) -> PageResult {
     let asset = ASSETS.into_iter().find(|(name, ..)| *name == requested_name);
-    let (_, content_type, content) = asset.ok_or_else(create_not_found_error)?;
+    let (_, content_type, content) = asset.ok_or_else(AppError::unknown_route)?;
     // During a rolling deployment, an instance can receive the URL of another release.
     let cache_control = if version == *VERSION { "public, max-age=31536000, immutable" } else { "no-store" };
     Ok(([(header::CONTENT_TYPE, content_type), (header::CACHE_CONTROL, cache_control)], content)

@@ -15,8 +15,9 @@ use uuid::Uuid;
 use super::access::AuthOrganiser;
 use super::display::labels::Labelled;
 use super::flash::{Flash, read_flash};
-use super::response::{PageError, create_not_found_error};
+use super::response::PageError;
 use crate::entities::event;
+use crate::error::AppError;
 use crate::services::reports;
 use crate::state::AppState;
 
@@ -101,7 +102,7 @@ impl FromRequestParts<AppState> for EventView {
     type Rejection = PageError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> Result<Self, PageError> {
-        Ok(Option::<Self>::from_request_parts(parts, state).await?.ok_or_else(create_not_found_error)?)
+        Ok(Option::<Self>::from_request_parts(parts, state).await?.ok_or_else(AppError::unknown_route)?)
     }
 }
 

@@ -62,6 +62,5 @@ async fn add_security_headers(mut response: Response) -> Response {
 
 async fn enforce_timeout(request: Request, next: Next) -> PageResult {
     let response = tokio::time::timeout(REQUEST_TIMEOUT, next.run(request)).await;
-    let message = "That took too long. Please try again.";
-    Ok(response.map_err(|error| AppError::Unavailable { message, cause: error.to_string() })?)
+    Ok(response.map_err(AppError::timeout)?)
 }

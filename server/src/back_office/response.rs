@@ -40,13 +40,13 @@ impl From<AppError> for PageError {
 
 impl From<PathRejection> for PageError {
     fn from(_: PathRejection) -> Self {
-        Self(create_not_found_error())
+        Self(AppError::unknown_route())
     }
 }
 
 impl From<QueryRejection> for PageError {
     fn from(_: QueryRejection) -> Self {
-        Self(create_not_found_error())
+        Self(AppError::unknown_route())
     }
 }
 
@@ -56,12 +56,8 @@ pub fn report_error(error: AppError) -> (StatusCode, String) {
     (error.into_response().status(), message)
 }
 
-pub fn create_not_found_error() -> AppError {
-    AppError::not_found("not_found", "There is nothing at this address.")
-}
-
 pub async fn show_not_found() -> PageError {
-    PageError(create_not_found_error())
+    PageError(AppError::unknown_route())
 }
 
 pub fn render_page(page: impl Template) -> PageResult {

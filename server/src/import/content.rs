@@ -1,7 +1,7 @@
 //! The import and export steps that sessions, speakers, exhibitors and sponsors share.
 
 use async_trait::async_trait;
-use sea_orm::{DatabaseTransaction, EntityTrait};
+use sea_orm::DatabaseTransaction;
 use uuid::Uuid;
 
 use super::cell::{Cell, ParseResult};
@@ -16,6 +16,7 @@ use crate::services::content_change::ContentChange;
 use crate::services::content_editing::{
     ContentEntity, ContentInput, ModelOf, RowEdit, RowIdentity, list_content, save_rows,
 };
+use crate::services::reports;
 
 pub const EXTERNAL_ID: &str = "external_id";
 const MAX_EXTERNAL_ID_LENGTH: usize = 200;
@@ -111,8 +112,7 @@ pub async fn export_content<S: ContentSheet>(
     transaction: &DatabaseTransaction,
     event_id: Uuid,
 ) -> Result<Vec<Vec<String>>, AppError> {
-    let event = event::Entity::find_by_id(event_id).one(transaction).await?;
-    let event = event.ok_or_else(|| AppError::not_found("event_not_found", "This event does not exist."))?;
+    let event = reports::events::get_event(transaction, event_id).await?;
     let sheet = S::load_for_event(transaction, &event).await?;
     let stored_rows = list_content::<Entity<S>>(transaction, event_id).await?;
     Ok(stored_rows.iter().map(|stored| format_row(&sheet, stored)).collect())

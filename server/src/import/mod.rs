@@ -50,7 +50,7 @@ pub async fn import_file(
     let mut table = read_task.await.map_err(AppError::internal)??;
     let images = ImportedImages::load_files(&mut table, kind, image_source).await?;
 
-    // Storage is slow, so images are stored after a trial run, while the event is not locked.
+    // Storage is slow, so images are stored after a dry run, while the event is not locked.
     if !is_dry_run && images.has_files() {
         let transaction = db.begin().await?;
         let report = import_rows(&transaction, kind, event_id, table.rows.clone(), &images, now).await?;

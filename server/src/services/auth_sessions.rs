@@ -15,7 +15,7 @@ use crate::entities::enums::PushPlatform;
 use crate::error::AppError;
 use crate::gateways::change_notifications;
 
-/// People register months before a show and return each year; they must not meet a sign-in form at the door.
+/// Longer than a year, so that a token stays valid from one annual event to the next.
 pub const IDLE_TIMEOUT: Duration = Duration::days(400);
 /// `last_used_at` is written at most this often, so that a typical request only reads.
 const LAST_USED_RESOLUTION: Duration = Duration::DAY;

@@ -40,7 +40,7 @@ impl<'a> ContentChange<'a> {
     }
 
     /// Returns the revision to store in a changed row. Without a call, the event's revision stays as it is.
-    pub fn claim_revision(&mut self) -> i64 {
+    pub fn allocate_revision(&mut self) -> i64 {
         self.has_changed_rows = true;
         self.event.revision + 1
     }
@@ -69,7 +69,7 @@ impl<'a> ContentChange<'a> {
 
     /// Leaves a tombstone for the deleted content row `id`.
     pub async fn record_deletion(&mut self, id: Uuid) -> Result<(), AppError> {
-        let revision = self.claim_revision();
+        let revision = self.allocate_revision();
         let tombstone =
             tombstone::ActiveModel { id: Set(id), event_id: Set(self.event.id), revision: Set(revision) };
         tombstone.insert(self.transaction).await?;

@@ -45,7 +45,7 @@ pub fn to_timestamp(instant: OffsetDateTime) -> Result<Timestamp, AppError> {
     Timestamp::from_second(instant.unix_timestamp()).map_err(AppError::internal)
 }
 
-pub fn from_timestamp(timestamp: Timestamp) -> Result<OffsetDateTime, AppError> {
+fn from_timestamp(timestamp: Timestamp) -> Result<OffsetDateTime, AppError> {
     OffsetDateTime::from_unix_timestamp(timestamp.as_second()).map_err(AppError::internal)
 }
 
@@ -54,6 +54,10 @@ pub fn get_end_time(event: &event::Model) -> Result<OffsetDateTime, AppError> {
     let midnight_as_utc = to_timestamp(event.end_date.midnight().assume_utc() + Duration::DAY)?;
     let midnight = TimeZone::UTC.to_datetime(midnight_as_utc);
     from_timestamp(get_time_zone(event)?.to_timestamp(midnight).map_err(AppError::internal)?)
+}
+
+pub fn has_event_ended(event: &event::Model, now: OffsetDateTime) -> Result<bool, AppError> {
+    Ok(now >= get_end_time(event)?)
 }
 
 /// Returns the time of a queued scan: `occurred_at`, unless it is absent or after `now`.

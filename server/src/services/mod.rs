@@ -31,4 +31,5 @@ pub mod signing_keys;
 pub mod staff;
 pub mod sync;
 pub mod users;
+pub mod validation;
 pub mod votes;

@@ -1,6 +1,6 @@
 //! Granting and revoking staff roles. A person holds at most one role per event.
 //!
-//! Writes hold the event's lock through `ContentChange`, but claim no revision: roles are not synced content.
+//! Writes hold the event's lock through `ContentChange`, but allocate no revision: roles are not synced content.
 
 use std::collections::HashMap;
 
@@ -150,7 +150,7 @@ async fn propagate_role_changes(
             meetings::cancel_representative_meetings(transaction, user.id, exhibitor_id, change.now).await?;
         }
         if let Some(exhibitor_id) = role_change.new_exhibitor_id {
-            leads::adopt_connections(transaction, user.id, exhibitor_id).await?;
+            leads::convert_connections_to_leads(transaction, user.id, exhibitor_id).await?;
         }
         notify_user_changed(transaction, user.id).await?;
     }

@@ -1,4 +1,4 @@
-//! Rules and errors that several kinds of content share.
+//! Rules and errors that several forms share.
 
 use validator::{ValidationError, ValidationErrors};
 

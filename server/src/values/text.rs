@@ -1,12 +1,11 @@
 use std::ops::Deref;
 use std::str::FromStr;
 
-use serde::{Deserialize, Serialize};
+use serde::Deserialize;
 use utoipa::ToSchema;
-use validator::ValidateLength;
 
 /// Text with no surrounding whitespace and no NUL character.
-#[derive(Clone, Debug, Default, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Debug, Default, PartialEq, Eq, Deserialize, ToSchema)]
 #[serde(try_from = "String")]
 pub struct Text(String);
 
@@ -41,11 +40,5 @@ impl Deref for Text {
 
     fn deref(&self) -> &str {
         &self.0
-    }
-}
-
-impl ValidateLength<u64> for Text {
-    fn length(&self) -> Option<u64> {
-        self.0.length()
     }
 }

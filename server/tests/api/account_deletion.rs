@@ -46,10 +46,6 @@ async fn book_meeting(fixture: &EntranceFixture, exhibitor: &exhibitor::Model) -
     representative
 }
 
-async fn add_organiser(app: &TestApp, email: &str) {
-    organisers::add_organiser(&app.state.db, &email.parse().unwrap(), app.state.clock.now()).await.unwrap();
-}
-
 /// Gives the fixture's attendee a row in every table that can refer to a user.
 async fn use_every_feature(fixture: &EntranceFixture, exhibitor: &exhibitor::Model) {
     let EntranceFixture { app, event, attendee, registration, staff } = fixture;
@@ -73,8 +69,8 @@ async fn use_every_feature(fixture: &EntranceFixture, exhibitor: &exhibitor::Mod
         request.expect_success().await;
     }
     book_meeting(fixture, exhibitor).await;
-    add_organiser(app, &attendee.email).await;
-    add_organiser(app, &colleague.email).await;
+    app.add_organiser(&attendee.email).await;
+    app.add_organiser(&colleague.email).await;
     let grant_role =
         sqlx::query("INSERT INTO staff_roles (email, event_id, role) VALUES ($1, $2, 'kioskStaff')");
     let pool = app.state.db.get_postgres_connection_pool();
@@ -175,7 +171,7 @@ async fn deletion_by_email_removes_data_of_person_who_never_signed_in() {
 #[tokio::test]
 async fn deletion_by_last_organiser_is_rejected_and_deletes_nothing() {
     let fixture = EntranceFixture::create().await;
-    add_organiser(&fixture.app, &fixture.attendee.email).await;
+    fixture.app.add_organiser(&fixture.attendee.email).await;
 
     let response = fixture.attendee.delete("/account").await;
 
@@ -188,8 +184,8 @@ async fn deletion_by_last_organiser_is_rejected_and_deletes_nothing() {
 #[tokio::test]
 async fn concurrent_deletions_by_both_organisers_leave_one() {
     let EntranceFixture { app, attendee, staff, .. } = EntranceFixture::create().await;
-    add_organiser(&app, &attendee.email).await;
-    add_organiser(&app, &staff.email).await;
+    app.add_organiser(&attendee.email).await;
+    app.add_organiser(&staff.email).await;
 
     tokio::join!(attendee.delete("/account"), staff.delete("/account"));
 

@@ -4,9 +4,9 @@ use cuspid_server::services::cleanup::delete_expired_rows;
 use cuspid_server::services::organisers;
 use sea_orm::ConnectionTrait;
 use sea_orm::sqlx::{self, AssertSqlSafe};
-use serde_json::json;
 use time::Duration;
 
+use crate::sign_in::request_code;
 use crate::support::{TestApp, wait_until};
 
 async fn run_cleanup_after(app: &TestApp, elapsed_time: Duration) {
@@ -17,10 +17,6 @@ async fn run_cleanup_after(app: &TestApp, elapsed_time: Duration) {
 async fn list_values(app: &TestApp, table: &str, column: &str) -> Vec<String> {
     let sql = AssertSqlSafe(format!("SELECT {column}::text FROM {table} ORDER BY 1"));
     sqlx::query_scalar(sql).fetch_all(app.state.db.get_postgres_connection_pool()).await.unwrap()
-}
-
-async fn request_code(app: &TestApp) {
-    app.server.post("/auth/code").json(&json!({ "email": "jo@example.com" })).expect_success().await;
 }
 
 /// Every row was last active `age_days` ago. Each id describes its row.
@@ -44,7 +40,7 @@ async fn insert_jobs_and_workers(app: &TestApp, age_days: u32) {
 #[tokio::test]
 async fn expired_code_is_kept_while_its_limits_apply() {
     let app = TestApp::start().await;
-    request_code(&app).await;
+    request_code(&app, "jo@example.com").expect_success().await;
 
     run_cleanup_after(&app, Duration::hours(23)).await;
 
@@ -54,7 +50,7 @@ async fn expired_code_is_kept_while_its_limits_apply() {
 #[tokio::test]
 async fn expired_code_is_deleted_after_its_limits_end() {
     let app = TestApp::start().await;
-    request_code(&app).await;
+    request_code(&app, "jo@example.com").expect_success().await;
 
     run_cleanup_after(&app, Duration::hours(25)).await;
 
@@ -64,7 +60,7 @@ async fn expired_code_is_deleted_after_its_limits_end() {
 #[tokio::test]
 async fn rate_limit_counter_is_kept_during_its_window() {
     let app = TestApp::start().await;
-    request_code(&app).await;
+    request_code(&app, "jo@example.com").expect_success().await;
 
     run_cleanup_after(&app, Duration::seconds(59)).await;
 
@@ -74,7 +70,7 @@ async fn rate_limit_counter_is_kept_during_its_window() {
 #[tokio::test]
 async fn rate_limit_counter_is_deleted_after_its_window() {
     let app = TestApp::start().await;
-    request_code(&app).await;
+    request_code(&app, "jo@example.com").expect_success().await;
 
     run_cleanup_after(&app, Duration::MINUTE).await;
 

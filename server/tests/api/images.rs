@@ -78,7 +78,7 @@ async fn get_image_serves_no_other_stored_object() {
 }
 
 #[tokio::test]
-async fn store_image_shrinks_large_image_proportionally() {
+async fn store_image_downscales_large_image_proportionally() {
     let app = TestApp::start().await;
 
     let key = upload_image(&app, ImageKind::Logo, create_transparent_png(1280, 20)).await.unwrap();

@@ -202,7 +202,7 @@ async fn edit_that_commits_after_a_later_sync_is_returned_by_next_sync() {
     let session = app.create_session(&event).await;
     let transaction = app.state.db.begin().await.unwrap();
     let mut change = ContentChange::begin(&transaction, event.id, app.state.clock.now()).await.unwrap();
-    let update = session::ActiveModel { revision: Set(change.claim_revision()), ..session.clone().into() };
+    let update = session::ActiveModel { revision: Set(change.allocate_revision()), ..session.clone().into() };
     update.update(&transaction).await.unwrap();
     change.finish().await.unwrap();
     let earlier_changes = get_changes(&user, &event, 0).await;

@@ -6,6 +6,7 @@ use crate::back_office::context::EventView;
 use crate::error::AppError;
 use crate::services::event_time;
 use crate::services::notices::time_text;
+use crate::values::date_time::format_long_date;
 
 impl EventView {
     /// `18 – 20 March 2027`
@@ -36,18 +37,17 @@ impl EventView {
 }
 
 fn format_date_range(start: Date, end: Date) -> String {
-    let format_date = |date: Date| format!("{} {} {}", date.day(), date.month(), date.year());
     if start == end {
-        return format_date(end);
+        return format_long_date(end);
     }
     let start_text = if start.year() != end.year() {
-        format_date(start)
+        format_long_date(start)
     } else if start.month() != end.month() {
         format!("{} {}", start.day(), start.month())
     } else {
         start.day().to_string()
     };
-    format!("{start_text} – {}", format_date(end))
+    format!("{start_text} – {}", format_long_date(end))
 }
 
 #[cfg(test)]

@@ -64,8 +64,7 @@ async fn save_role(state: &AppState, event: &EventView, form: &Form) -> Result<(
         role: form.read_choice("role")?,
         exhibitor_id: form.read_optional("exhibitorId", Form::read_id)?,
     };
-    staff::grant_role(&state.db, event.id, input, state.clock.now()).await?;
-    Ok(())
+    staff::grant_role(&state.db, event.id, input, state.clock.now()).await
 }
 
 async fn render_list(

@@ -33,10 +33,6 @@ pub enum Kind {
 }
 
 impl Kind {
-    /// Each kind follows the kinds that it references.
-    pub const ALL: [Self; 6] =
-        [Self::Events, Self::Speakers, Self::Sessions, Self::Exhibitors, Self::Sponsors, Self::Staff];
-
     pub fn get_columns(self) -> &'static [Column] {
         match self {
             Self::Events => events::COLUMNS,

@@ -58,8 +58,12 @@ impl MatchKey {
 
 /// Returns one result per item of `file`.
 pub fn match_rows(file: &[FileEntry], stored: &[StoredEntry]) -> Vec<RowMatch> {
-    let mut matcher =
-        Matcher { file, stored, matches: vec![None; file.len()], is_claimed: vec![false; stored.len()] };
+    let mut matcher = Matcher {
+        file,
+        stored,
+        matches: vec![None; file.len()],
+        is_stored_matched: vec![false; stored.len()],
+    };
     matcher.match_by_external_id();
     matcher.mark_duplicate_keys();
 
@@ -84,7 +88,7 @@ enum Candidates {
     WithNewIdAndNoLocation,
 }
 
-/// Unmatched file rows and unclaimed stored rows that share a value.
+/// Unmatched file rows and stored rows that share a value.
 #[derive(Default)]
 struct Group {
     file_indexes: Vec<usize>,
@@ -95,7 +99,7 @@ struct Matcher<'a> {
     file: &'a [FileEntry],
     stored: &'a [StoredEntry],
     matches: Vec<Option<RowMatch>>,
-    is_claimed: Vec<bool>,
+    is_stored_matched: Vec<bool>,
 }
 
 impl<'a> Matcher<'a> {
@@ -115,7 +119,7 @@ impl<'a> Matcher<'a> {
             if first_index != file_index {
                 self.matches[file_index] = Some(RowMatch::Duplicate { file_index: first_index });
             } else if let Some(stored_index) = stored_index {
-                self.claim_row(file_index, *stored_index);
+                self.record_match(file_index, *stored_index);
             }
         }
     }
@@ -132,7 +136,7 @@ impl<'a> Matcher<'a> {
     fn pair_rows<V: Eq + Hash>(&mut self, candidates: Candidates, get_value: impl Fn(&'a MatchKey) -> V) {
         for group in self.group_rows(candidates, |key| Some(get_value(key))) {
             if let (&[file_index], &[stored_index]) = (&group.file_indexes[..], &group.stored_indexes[..]) {
-                self.claim_row(file_index, stored_index);
+                self.record_match(file_index, stored_index);
             }
         }
     }
@@ -144,7 +148,7 @@ impl<'a> Matcher<'a> {
             if let (&[file_index], &[stored_index]) = (&group.file_indexes[..], &group.stored_indexes[..])
                 && file_dates.contains(&self.stored[stored_index].key.get_date())
             {
-                self.claim_row(file_index, stored_index);
+                self.record_match(file_index, stored_index);
             }
         }
     }
@@ -183,7 +187,7 @@ impl<'a> Matcher<'a> {
         for (index, StoredEntry { external_id, key, .. }) in self.stored.iter().enumerate() {
             let is_candidate = candidates == Candidates::WithoutId || external_id.is_none();
             if is_candidate
-                && !self.is_claimed[index]
+                && !self.is_stored_matched[index]
                 && let Some(group) = get_value(key).and_then(|value| groups.get_mut(&value))
             {
                 group.stored_indexes.push(index);
@@ -192,9 +196,9 @@ impl<'a> Matcher<'a> {
         groups.into_values().collect()
     }
 
-    fn claim_row(&mut self, file_index: usize, stored_index: usize) {
+    fn record_match(&mut self, file_index: usize, stored_index: usize) {
         self.matches[file_index] = Some(RowMatch::Edit { stored_index });
-        self.is_claimed[stored_index] = true;
+        self.is_stored_matched[stored_index] = true;
     }
 }
 

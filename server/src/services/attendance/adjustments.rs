@@ -11,6 +11,7 @@ use crate::entities::enums::RegistrationStatus;
 use crate::entities::{registration, session};
 use crate::error::AppError;
 use crate::gateways::change_notifications::notify_user_changed;
+use crate::services::registrations;
 use crate::values::text::Text;
 
 const MAX_REASON_LENGTH: usize = 500;
@@ -79,8 +80,7 @@ pub async fn void_attendance(
 
 async fn get_registration(db: &impl ConnectionTrait, id: Uuid) -> Result<registration::Model, AppError> {
     let registration = registration::Entity::find_by_id(id).one(db).await?;
-    registration
-        .ok_or_else(|| AppError::not_found("registration_not_found", "This registration does not exist."))
+    registration.ok_or_else(registrations::create_not_found_error)
 }
 
 fn parse_reason(value: &str) -> Result<String, AppError> {

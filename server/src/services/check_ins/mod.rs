@@ -19,7 +19,7 @@ use crate::gateways::change_notifications::{BatchNotifier, notify_user_changed};
 /// How long after the event a queued self check-in is still accepted. Staff scans have no deadline.
 const SELF_CHECK_IN_UPLOAD_PERIOD: Duration = Duration::hours(24);
 
-/// How staff identify the person in front of them.
+/// Identifies the registration to check in.
 pub enum AttendeeKey {
     /// A badge token or a typed badge code.
     BadgeIdentifier(String),

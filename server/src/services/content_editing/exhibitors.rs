@@ -9,11 +9,11 @@ use validator::Validate;
 
 use super::SponsorInput;
 use super::rows::{self, ContentInput, RowEdit, RowIdentity, RowWrite};
-use super::validation::validate_list;
 use crate::entities::enums::{BoothSize, ExhibitorStatus};
 use crate::entities::{event, exhibitor, lead, sponsor, vote};
 use crate::error::AppError;
 use crate::services::content_change::ContentChange;
+use crate::services::validation::validate_list;
 use crate::services::{meetings, staff};
 
 #[derive(Clone, Debug, PartialEq, Validate)]

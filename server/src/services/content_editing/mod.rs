@@ -6,7 +6,6 @@ mod rows;
 mod sessions;
 mod speakers;
 mod sponsors;
-mod validation;
 
 pub use events::{
     DEFAULT_GEOFENCE_METERS, EventInput, calculate_event_version, create_event, get_city_time_zone,

@@ -5,12 +5,12 @@ use uuid::Uuid;
 use validator::{Validate, ValidationError};
 
 use super::rows::{self, ContentInput, RowIdentity, RowWrite};
-use super::validation::{create_field_error, require_condition, require_no_errors};
 use crate::entities::enums::{CpdCategory, SessionStatus, Stream};
 use crate::entities::{attendance, event, session, speaker};
 use crate::error::AppError;
 use crate::services::content_change::ContentChange;
 use crate::services::event_time::{get_end_time, to_event_time};
+use crate::services::validation::{create_field_error, require_condition, require_no_errors};
 use crate::values::date_time::{MAX_OVERNIGHT_DURATION, format_long_date};
 
 #[derive(Clone, Debug, PartialEq, Validate)]

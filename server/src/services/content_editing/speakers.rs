@@ -5,10 +5,10 @@ use validator::{Validate, ValidationError};
 
 use super::SessionInput;
 use super::rows::{self, ContentInput, RowEdit, RowIdentity};
-use super::validation::{require_condition, validate_list};
 use crate::entities::{event, session, speaker};
 use crate::error::AppError;
 use crate::services::content_change::ContentChange;
+use crate::services::validation::{require_condition, validate_list};
 use crate::values::spreadsheet_text::LIST_SEPARATORS;
 
 #[derive(Clone, Debug, Default, PartialEq, Validate)]

@@ -53,7 +53,7 @@ pub async fn resize_image(kind: ImageKind, upload: Bytes) -> Result<ResizedImage
     let task = tokio::task::spawn_blocking(move || {
         // The task owns the permit because it continues when the request is cancelled.
         let _permit = permit;
-        let image = resizing::decode_and_shrink(&upload)?;
+        let image = resizing::decode_scaled_image(&upload)?;
         let (bytes, extension) = match kind {
             ImageKind::Photo => (resizing::encode_jpeg(&image)?, "jpg"),
             ImageKind::Logo => (resizing::encode_png(&image)?, "png"),

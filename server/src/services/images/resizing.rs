@@ -1,4 +1,4 @@
-//! Decoding, shrinking and encoding. These functions block.
+//! Decoding, downscaling and encoding. These functions block.
 
 use std::io::Cursor;
 
@@ -11,7 +11,7 @@ const MAX_PIXEL_COUNT: u64 = 65_000_000;
 const MAX_STORED_SIDE_PIXELS: u32 = 640;
 const JPEG_QUALITY: u8 = 85;
 
-pub fn decode_and_shrink(upload: &[u8]) -> Result<DynamicImage, AppError> {
+pub fn decode_scaled_image(upload: &[u8]) -> Result<DynamicImage, AppError> {
     let reader = ImageReader::new(Cursor::new(upload)).with_guessed_format().map_err(AppError::internal)?;
     let mut decoder = reader.into_decoder().map_err(convert_decode_error)?;
     let (width, height) = decoder.dimensions();
@@ -22,7 +22,7 @@ pub fn decode_and_shrink(upload: &[u8]) -> Result<DynamicImage, AppError> {
     let orientation = decoder.orientation().map_err(convert_decode_error)?;
     let mut image = DynamicImage::from_decoder(decoder).map_err(convert_decode_error)?;
     if width.max(height) > MAX_STORED_SIDE_PIXELS {
-        image = shrink_image(image);
+        image = downscale_image(image);
     }
     image.apply_orientation(orientation);
     Ok(image)
@@ -44,7 +44,7 @@ pub fn encode_png(image: &DynamicImage) -> Result<Vec<u8>, AppError> {
     Ok(bytes.into_inner())
 }
 
-fn shrink_image(image: DynamicImage) -> DynamicImage {
+fn downscale_image(image: DynamicImage) -> DynamicImage {
     if !image.has_alpha() {
         return image.thumbnail(MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS);
     }

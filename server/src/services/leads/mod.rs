@@ -13,7 +13,9 @@ use sea_orm::{
     ActiveModelTrait, ColumnTrait, ConnectionTrait, DatabaseConnection, EntityTrait, IntoActiveModel,
     QueryFilter, QueryOrder, TransactionTrait,
 };
-pub use sources::{LeadSource, LeadSourceKind, adopt_connections, list_sources, record_lead, share_details};
+pub use sources::{
+    LeadSource, LeadSourceKind, convert_connections_to_leads, list_sources, record_lead, share_details,
+};
 use time::OffsetDateTime;
 use uuid::Uuid;
 

@@ -96,13 +96,13 @@ pub async fn share_details(
 ///
 /// Their notes were not written for the team and stay private. Scans made for another exhibitor, and
 /// those of deleted accounts and cancelled registrations, are not passed on.
-pub async fn adopt_connections(
+pub async fn convert_connections_to_leads(
     transaction: &DatabaseTransaction,
     user_id: Uuid,
     exhibitor_id: Uuid,
 ) -> Result<(), AppError> {
     let sql = "
-        WITH adopted AS (
+        WITH converted AS (
             INSERT INTO leads
                 (id, exhibitor_id, registration_id, name, company, job_role, email, scanned_at, created_at)
             SELECT gen_random_uuid(), exhibitors.id, registrations.id, scan.name, scan.company,
@@ -117,9 +117,9 @@ pub async fn adopt_connections(
                 created_at = LEAST(leads.created_at, excluded.created_at)
             RETURNING id, registration_id
         )
-        UPDATE connections SET lead_id = adopted.id, is_note_shared = (note = '')
-        FROM adopted
-        WHERE owner_user_id = $1 AND other_registration_id = adopted.registration_id";
+        UPDATE connections SET lead_id = converted.id, is_note_shared = (note = '')
+        FROM converted
+        WHERE owner_user_id = $1 AND other_registration_id = converted.registration_id";
     let values = [user_id.into(), exhibitor_id.into()];
     transaction.execute_raw(Statement::from_sql_and_values(DbBackend::Postgres, sql, values)).await?;
     Ok(())

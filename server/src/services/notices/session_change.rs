@@ -75,8 +75,8 @@ pub fn detect_session_change(
         is_deleted: after.is_none(),
         captured_user_ids: None,
     };
-    let affects_plans = change.before.is_attendable(now) || change.after.is_attendable(now);
-    (change.before != change.after && affects_plans).then_some(change)
+    let is_upcoming = change.before.is_attendable(now) || change.after.is_attendable(now);
+    (change.before != change.after && is_upcoming).then_some(change)
 }
 
 impl SessionChange {

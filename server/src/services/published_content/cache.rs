@@ -44,7 +44,7 @@ pub struct ContentCache(Cache<CacheKey, CachedBody>);
 impl Default for ContentCache {
     fn default() -> Self {
         let builder = Cache::builder()
-            // The default policy can refuse the newest revision in favour of a popular superseded one.
+            // The default policy can reject the newest revision in favour of a popular superseded one.
             .eviction_policy(EvictionPolicy::lru())
             .weigher(|_, body: &CachedBody| {
                 (body.json.len() + body.gzip.len()).try_into().unwrap_or(u32::MAX)

@@ -15,6 +15,7 @@ use uuid::Uuid;
 
 use super::registrations::{self, RegistrationDetails, RegistrationUpdate};
 use super::users;
+use super::validation::create_stale_edit_error;
 use crate::entities::enums::RegistrationStatus;
 use crate::entities::registration::{self, ActiveModel, Column, Entity};
 use crate::entities::{attendance, session, user};
@@ -39,8 +40,7 @@ pub async fn get_attendee(
 ) -> Result<Attendee, AppError> {
     let attendee =
         select_attendees(event_id).filter(Column::Id.eq(registration_id)).into_model().one(db).await?;
-    attendee
-        .ok_or_else(|| AppError::not_found("registration_not_found", "We could not find that registration."))
+    attendee.ok_or_else(registrations::create_not_found_error)
 }
 
 /// Lists the attendance of one registration in program order, voided records included.
@@ -91,8 +91,7 @@ pub async fn correct_details(
     let stored =
         registrations::lock_own_registration(&transaction, registration.user_id, registration.id).await?;
     if calculate_version(&stored) != expected_version {
-        let message = "This registration changed while you were editing.";
-        return Err(AppError::unprocessable("stale_edit", message));
+        return Err(create_stale_edit_error("registration"));
     }
     registrations::update_locked_registration(&transaction, stored, update, now).await?;
     notify_user_changed(&transaction, registration.user_id).await?;

@@ -6,6 +6,7 @@ use validator::{Validate, ValidationError};
 use crate::entities::enums::{AustralianState, JobRole};
 use crate::entities::registration;
 use crate::error::AppError;
+use crate::services::validation::require_condition;
 use crate::values::mobile::normalise_mobile;
 
 const MAX_CPD_NUMBER_LENGTH: usize = 30;
@@ -57,17 +58,13 @@ impl RegistrationDetails {
 }
 
 fn validate_mobile(mobile: &str) -> Result<(), ValidationError> {
-    match normalise_mobile(mobile) {
-        Some(_) => Ok(()),
-        None => Err(ValidationError::new("mobile").with_message(MOBILE_MESSAGE.into())),
-    }
+    require_condition(normalise_mobile(mobile).is_some(), MOBILE_MESSAGE)
 }
 
 fn validate_cpd_number(number: &str) -> Result<(), ValidationError> {
-    if number.len() <= MAX_CPD_NUMBER_LENGTH && number.bytes().all(|byte| byte.is_ascii_alphanumeric()) {
-        return Ok(());
-    }
-    Err(ValidationError::new("cpd_number").with_message("Use up to 30 letters and digits".into()))
+    let is_valid =
+        number.len() <= MAX_CPD_NUMBER_LENGTH && number.bytes().all(|byte| byte.is_ascii_alphanumeric());
+    require_condition(is_valid, "Use up to 30 letters and digits")
 }
 
 /// A field that is `None` keeps its stored value.

@@ -19,7 +19,7 @@ use crate::error::AppError;
 use crate::values::short_code::generate_short_code;
 
 /// Lets a scanner tell a badge from any other QR code without a request.
-pub const BADGE_TOKEN_PREFIX: &str = "cuspid_";
+const BADGE_TOKEN_PREFIX: &str = "cuspid_";
 
 pub fn generate_badge_token() -> String {
     format!("{BADGE_TOKEN_PREFIX}{:032x}", rand::random::<u128>())
@@ -69,7 +69,7 @@ pub async fn register_user(
 ) -> Result<registration::Model, AppError> {
     let form_columns = details.into_validated_model()?;
     let event = published_content::get_event(db, event_id).await?;
-    if event_time::to_event_time(&event, now)?.date() > event.end_date {
+    if event_time::has_event_ended(&event, now)? {
         let existing = find_active_registration(db, user_id, event_id).await?;
         return existing.ok_or_else(|| AppError::unprocessable("event_ended", "This event has ended."));
     }
@@ -151,6 +151,10 @@ pub async fn cancel_registration(
     Ok(registration)
 }
 
+pub fn create_not_found_error() -> AppError {
+    AppError::not_found("registration_not_found", "We could not find that registration.")
+}
+
 fn select_active_registration(user_id: Uuid, event_id: Uuid) -> Select<Entity> {
     Entity::find()
         .filter(Column::UserId.eq(user_id))
@@ -172,5 +176,5 @@ pub async fn lock_own_registration(
         .lock_exclusive()
         .one(transaction)
         .await?
-        .ok_or_else(|| AppError::not_found("registration_not_found", "We could not find that registration."))
+        .ok_or_else(create_not_found_error)
 }

@@ -76,7 +76,7 @@ pub async fn publish_winners(
         let update = event::ActiveModel {
             id: Unchanged(event_id),
             winning_exhibitor_ids: Set(Some(winner_ids.clone())),
-            revision: Set(change.claim_revision()),
+            revision: Set(change.allocate_revision()),
             ..Default::default()
         };
         update.update(&transaction).await?;

@@ -1,21 +1,17 @@
 //! Organisers, staff roles and sign-in lockouts.
 
-use axum_test::TestResponse;
 use cuspid_server::entities::enums::BoothSize;
 use cuspid_server::entities::{organiser, staff_role};
 use cuspid_server::services::organisers::remove_organiser;
-use serde_json::{Value, json};
+use serde_json::Value;
 use time::Duration;
 
 use super::browser::ORGANISER_EMAIL;
 use super::fixtures::BackOffice;
+use crate::sign_in::request_code;
 use crate::support::TestApp;
 
 const SECOND_EMAIL: &str = "alex@example.com";
-
-async fn request_code(app: &TestApp, email: &str) -> TestResponse {
-    app.server.post("/auth/code").json(&json!({ "email": email })).await
-}
 
 async fn exceed_code_limit(app: &TestApp, email: &str) {
     while request_code(app, email).await.status_code().is_success() {

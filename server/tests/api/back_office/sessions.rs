@@ -190,7 +190,7 @@ async fn deleting_a_session_with_attendance_gives_the_reason() {
 }
 
 #[tokio::test]
-async fn a_refused_deletion_offers_to_cancel_the_session() {
+async fn a_rejected_deletion_offers_to_cancel_the_session() {
     let (office, session, subpath) = start_with_session().await;
     office.add_attendance(&session).await;
     let page = office.submit_action(subpath, "delete", &[]).await;

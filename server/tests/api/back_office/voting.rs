@@ -52,7 +52,7 @@ async fn publishing_is_not_offered_while_voting_is_open() {
 }
 
 #[tokio::test]
-async fn publishing_is_refused_after_voting_reopens() {
+async fn publishing_is_rejected_after_voting_reopens() {
     let office = BackOffice::start().await;
     close_voting(&office).await;
     let stale_page = office.open_page("/voting").await;

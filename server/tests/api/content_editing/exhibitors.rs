@@ -104,7 +104,7 @@ async fn delete_exhibitor_revokes_its_staff() {
 }
 
 #[tokio::test]
-async fn delete_exhibitor_restamps_its_sponsors() {
+async fn delete_exhibitor_updates_revision_of_its_sponsors() {
     let (app, exhibitor, _) = start_with_exhibitor().await;
     let linked = create_content(&app.state.db, exhibitor.event_id, create_sponsor_input(&exhibitor), NOW)
         .await

@@ -1,3 +1,4 @@
+use clap::ValueEnum;
 use cuspid_server::entities::{session, speaker};
 use cuspid_server::import::{Kind, create_template};
 use sea_orm::ActiveValue::Set;
@@ -41,7 +42,7 @@ async fn importing_an_export_changes_nothing() {
     let fixture = start_with_content().await;
     let event = fixture.reload_event().await;
 
-    for kind in Kind::ALL {
+    for &kind in Kind::value_variants() {
         let report = fixture.import_file(kind, fixture.export_csv(kind).await).await;
 
         assert!(
@@ -111,7 +112,7 @@ async fn export_preserves_line_breaks_from_a_browser_form() {
 async fn template_has_only_known_columns() {
     let fixture = Fixture::start().await;
 
-    for kind in Kind::ALL {
+    for &kind in Kind::value_variants() {
         let report = fixture.import_file(kind, create_template(kind)).await;
 
         assert!(report.ignored_columns.is_empty() && report.created.is_empty(), "{kind}");

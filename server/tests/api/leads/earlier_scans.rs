@@ -15,7 +15,7 @@ async fn granting_a_role_makes_leads_of_earlier_scans() {
 }
 
 #[tokio::test]
-async fn adopted_scan_merges_with_an_existing_lead() {
+async fn converted_scan_merges_with_an_existing_lead() {
     let fixture = ExhibitorFixture::new().await;
     let user = fixture.create_other_attendee().await;
     fixture.scan_attendee(&user, json!({ "occurredAt": "2027-03-17T21:00:00Z" })).await;
@@ -65,7 +65,7 @@ async fn note_written_before_the_role_stays_private_after_an_edit() {
 }
 
 #[tokio::test]
-async fn first_note_on_an_adopted_scan_is_shared() {
+async fn first_note_on_a_converted_scan_is_shared() {
     let fixture = ExhibitorFixture::new().await;
     let user = fixture.create_other_attendee().await;
     let path = get_connection_path(&fixture.scan_attendee(&user, json!({})).await);
@@ -77,7 +77,7 @@ async fn first_note_on_an_adopted_scan_is_shared() {
 }
 
 #[tokio::test]
-async fn scans_made_for_another_exhibitor_are_not_adopted() {
+async fn scans_made_for_another_exhibitor_are_not_converted() {
     let fixture = ExhibitorFixture::new().await;
     let user = fixture.create_other_exhibitor_staff().await;
     fixture.scan_attendee(&user, json!({})).await.assert_status_ok();
@@ -88,7 +88,7 @@ async fn scans_made_for_another_exhibitor_are_not_adopted() {
 }
 
 #[tokio::test]
-async fn scans_of_cancelled_registrations_are_not_adopted() {
+async fn scans_of_cancelled_registrations_are_not_converted() {
     let fixture = ExhibitorFixture::new().await;
     let user = fixture.create_other_attendee().await;
     fixture.scan_attendee(&user, json!({})).await.assert_status_ok();
@@ -100,7 +100,7 @@ async fn scans_of_cancelled_registrations_are_not_adopted() {
 }
 
 #[tokio::test]
-async fn scans_at_another_event_are_not_adopted() {
+async fn scans_at_another_event_are_not_converted() {
     let fixture = ExhibitorFixture::new().await;
     let other_event = fixture.app.create_event().await;
     let (user, _) = fixture.app.register_attendee(&other_event).await;

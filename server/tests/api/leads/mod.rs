@@ -1,5 +1,5 @@
-mod adoption;
 mod contact_requests;
+mod earlier_scans;
 pub mod fixture;
 mod listing;
 mod notes;

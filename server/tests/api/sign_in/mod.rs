@@ -9,7 +9,7 @@ use crate::support::TestApp;
 
 const EMAIL: &str = "jo@example.com";
 
-fn request_code(app: &TestApp, email: &str) -> TestRequest {
+pub fn request_code(app: &TestApp, email: &str) -> TestRequest {
     app.server.post("/auth/code").json(&json!({ "email": email }))
 }
 

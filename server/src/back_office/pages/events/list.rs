@@ -23,7 +23,7 @@ struct ListPage {
 pub async fn show_list(State(state): State<AppState>, shell: Shell) -> PageResult {
     let (mut current_cards, mut past_cards) = (Vec::new(), Vec::new());
     for (event, registration_count) in reports::events::list_events(&state.db).await? {
-        let has_ended = event_time::get_end_time(&event)? <= state.clock.now();
+        let has_ended = event_time::has_event_ended(&event, state.clock.now())?;
         let cards = if has_ended { &mut past_cards } else { &mut current_cards };
         cards.push(EventCard { event: EventView(event), registration_count });
     }

@@ -8,9 +8,7 @@ use validator::{Validate, ValidationError};
 use crate::entities::enums::City;
 use crate::entities::event;
 use crate::error::AppError;
-use crate::services::content_editing::validation::{
-    create_field_error, require_condition, require_no_errors,
-};
+use crate::services::validation::{create_field_error, require_condition, require_no_errors};
 use crate::values::short_code::{generate_short_code, normalise_short_code};
 
 pub const DEFAULT_GEOFENCE_METERS: i32 = 300;

@@ -9,11 +9,11 @@ use sea_orm::{
 use time::OffsetDateTime;
 use uuid::Uuid;
 
-use super::validation::create_stale_edit_error;
 use crate::entities::{event, registration};
 use crate::error::AppError;
 use crate::services::content_change::ContentChange;
 use crate::services::event_time::to_event_time;
+use crate::services::validation::create_stale_edit_error;
 use crate::services::{meetings, votes};
 use crate::values::date_time::format_long_date;
 use crate::values::fingerprint::calculate_fingerprint;
@@ -96,12 +96,12 @@ pub async fn insert_event(
     let new_event = input.into_model(None).into_active_model();
     let event = new_event.insert(transaction).await.map_err(convert_write_error)?;
     let mut change = ContentChange::begin(transaction, event.id, now).await?;
-    let revision = change.claim_revision();
+    let revision = change.allocate_revision();
     change.finish().await?;
     Ok(event::Model { revision, ..event })
 }
 
-/// Replaces the fields of `change.event` and finishes `change`. Unchanged input claims no revision.
+/// Replaces the fields of `change.event` and finishes `change`. Unchanged input allocates no revision.
 pub async fn save_event(mut change: ContentChange<'_>, input: EventInput) -> Result<event::Model, AppError> {
     input.check_fields()?;
     let mut event = input.into_model(Some(&change.event));
@@ -112,7 +112,7 @@ pub async fn save_event(mut change: ContentChange<'_>, input: EventInput) -> Res
     }
     if event != change.event {
         check_event_update(change.transaction, &change.event, &event).await?;
-        event.revision = change.claim_revision();
+        event.revision = change.allocate_revision();
         let update = event.into_active_model().reset_all();
         event = update.update(change.transaction).await.map_err(convert_write_error)?;
     }

@@ -16,10 +16,10 @@ use time::OffsetDateTime;
 use uuid::Uuid;
 use validator::Validate;
 
-use super::validation::create_stale_edit_error;
 use crate::entities::event;
 use crate::error::AppError;
 use crate::services::content_change::ContentChange;
+use crate::services::validation::create_stale_edit_error;
 
 /// Keeps a statement below PostgreSQL's limit of 65,535 parameters.
 const ROWS_PER_STATEMENT: usize = 1000;
@@ -72,7 +72,7 @@ pub struct RowWrite<M> {
     pub after: M,
 }
 
-/// Saves `edits` in a few statements. A row that equals the stored row is not written and claims no revision.
+/// Saves `edits` in a few statements. A row that equals the stored row is not written and allocates no revision.
 pub async fn save_rows<I: ContentInput>(
     change: &mut ContentChange<'_>,
     edits: Vec<RowEdit<I>>,
@@ -92,7 +92,7 @@ pub async fn save_rows<I: ContentInput>(
         let identity = RowIdentity { id, event_id, external_id, revision };
         let mut after = input.into_model(identity, &change.event, before.as_ref());
         if before.as_ref() != Some(&after) {
-            I::Entity::set_revision(&mut after, change.claim_revision());
+            I::Entity::set_revision(&mut after, change.allocate_revision());
             writes.push(RowWrite { before, after });
         }
     }
