@@ -37,7 +37,7 @@ pub async fn resolve_badge(
         registrations::require_active_registration(db, user_id, event_id).await?;
     }
 
-    let limit = create_typed_code_limit(user_id, identifier, role == Some(Role::KioskStaff));
+    let limit = create_typed_code_limit(user_id, identifier).filter(|_| role != Some(Role::KioskStaff));
     run_limited_lookup(db, limit, now, async {
         Ok(find_badge(db, identifier).await?.filter(|badge| badge.registration.event_id == event_id))
     })
@@ -51,17 +51,26 @@ pub async fn resolve_badge_at_any_event(
     identifier: &str,
     now: OffsetDateTime,
 ) -> Result<Badge, AppError> {
-    let is_kiosk_staff = roles::is_kiosk_staff_at_any_event(db, user_id).await?;
-    run_limited_lookup(db, create_typed_code_limit(user_id, identifier, is_kiosk_staff), now, async {
-        let Some(badge) = find_badge(db, identifier).await? else {
-            return Ok(None);
-        };
+    let mut visible_badge = None;
+    if let Some(badge) = find_badge(db, identifier).await? {
         let event_id = badge.registration.event_id;
-        let has_access = registrations::find_active_registration(db, user_id, event_id).await?.is_some()
-            || roles::find_staff_role(db, user_id, event_id).await?.is_some();
-        Ok(has_access.then_some(badge))
-    })
-    .await
+        let role = roles::find_staff_role(db, user_id, event_id).await?.map(|staff_role| staff_role.role);
+        if role == Some(Role::KioskStaff) {
+            return Ok(badge);
+        }
+        if role.is_some() || registrations::find_active_registration(db, user_id, event_id).await?.is_some() {
+            visible_badge = Some(badge);
+        }
+    }
+
+    let limit = create_typed_code_limit(user_id, identifier);
+    match run_limited_lookup(db, limit, now, async { Ok(visible_badge) }).await {
+        // Kiosk staff never get 429, but their role must not let them guess the codes of other events.
+        Err(AppError::RateLimited { .. }) if roles::is_kiosk_staff_at_any_event(db, user_id).await? => {
+            Err(create_not_found_error())
+        }
+        result => result,
+    }
 }
 
 /// Returns the condition on `registrations` that matches a badge token or a typed badge code.
@@ -87,10 +96,9 @@ async fn find_badge(db: &impl ConnectionTrait, identifier: &str) -> Result<Optio
     Ok(row.map(|(registration, user)| Badge { registration, email: user.email }))
 }
 
-/// Returns `None` for kiosk staff and for a badge token, which is too long to guess.
-fn create_typed_code_limit(user_id: Uuid, identifier: &str, is_kiosk_staff: bool) -> Option<RateLimit> {
-    let is_typed_code = normalise_short_code(identifier).is_some();
-    (is_typed_code && !is_kiosk_staff).then(|| RateLimit {
+/// Returns `None` for a badge token, which is too long to guess.
+fn create_typed_code_limit(user_id: Uuid, identifier: &str) -> Option<RateLimit> {
+    normalise_short_code(identifier).is_some().then(|| RateLimit {
         key: format!("unknown-badge-codes:{user_id}"),
         max_hit_count: MAX_UNKNOWN_CODE_COUNT,
         window: UNKNOWN_CODE_WINDOW,

@@ -1,10 +1,11 @@
 use axum::http::StatusCode;
 use axum_test::TestResponse;
-use cuspid_server::entities::enums::BoothSize;
+use cuspid_server::entities::enums::{BoothSize, Role};
 use cuspid_server::entities::{event, registration};
 use cuspid_server::error::AppError;
 use cuspid_server::services::badges::{self, Badge};
 use cuspid_server::services::registrations::generate_badge_token;
+use cuspid_server::services::staff::{StaffInput, grant_role};
 use futures_util::future::join_all;
 use serde_json::json;
 use time::Duration;
@@ -189,6 +190,24 @@ async fn code_limit_exempts_kiosk_staff() {
     let response = get_badge(&staff, &fixture.badge.badge_code).await;
 
     response.assert_status_ok();
+}
+
+#[tokio::test]
+async fn kiosk_role_does_not_allow_guessing_codes_of_another_event() {
+    let fixture = create_fixture().await;
+    let state = &fixture.app.state;
+    let kiosk_event = fixture.app.create_event().await;
+    let role = StaffInput {
+        email: fixture.scanner.email.parse().unwrap(),
+        role: Role::KioskStaff,
+        exhibitor_id: None,
+    };
+    grant_role(&state.db, kiosk_event.id, role, state.clock.now()).await.unwrap();
+    get_badge_concurrently(&fixture.scanner, UNKNOWN_CODE, 20).await;
+
+    let response = get_badge(&fixture.scanner, &fixture.badge.badge_code).await;
+
+    assert_error(&response, StatusCode::NOT_FOUND, "badge_not_found");
 }
 
 #[tokio::test]
