@@ -8,6 +8,9 @@ import { waitForExit } from './processes';
 
 const TARGET_DIRECTORY = path.resolve(process.env.CARGO_TARGET_DIR ?? path.join(SERVER_DIRECTORY, 'target'));
 export const SERVER_BINARY = path.join(TARGET_DIRECTORY, 'debug', 'cuspid-server');
+const BINARIES = { dev: SERVER_BINARY, release: path.join(TARGET_DIRECTORY, 'release', 'cuspid-server') };
+
+type CargoProfile = keyof typeof BINARIES;
 
 /** The variables that tell every `cuspid-server` command where its data is. */
 export type DataEnvironment = { DATABASE_URL: string; STORAGE_URL: string };
@@ -23,14 +26,15 @@ type ServerOptions = {
   smtpUrl: string;
   corsOrigins: string[];
   onLogLine: (line: string) => void;
+  profile?: CargoProfile;
 };
 
 export type RunningServer = { child: ChildProcess; port: number };
 
-/** Makes a debug build. Cargo writes its progress to stderr. */
-export async function buildServer(signal?: AbortSignal): Promise<void> {
+/** Cargo writes its progress to stderr. */
+export async function buildServer(signal?: AbortSignal, profile: CargoProfile = 'dev'): Promise<void> {
   const args = ['build', '--locked', '--bin', 'cuspid-server', '--target-dir', TARGET_DIRECTORY];
-  const cargo = spawn('cargo', args, {
+  const cargo = spawn('cargo', [...args, '--profile', profile], {
     cwd: SERVER_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],
     signal,
@@ -45,17 +49,25 @@ export async function buildServer(signal?: AbortSignal): Promise<void> {
   }
 }
 
-export function createCliRunner(dataEnvironment: DataEnvironment, signal?: AbortSignal): CliRunner {
+export function createCliRunner(
+  dataEnvironment: DataEnvironment,
+  signal?: AbortSignal,
+  profile: CargoProfile = 'dev',
+): CliRunner {
   const env = { ...process.env, ...dataEnvironment };
   return async (...args) => {
-    const { stdout } = await promisify(execFile)(SERVER_BINARY, args, { env, signal, maxBuffer: Infinity });
+    const { stdout } = await promisify(execFile)(BINARIES[profile], args, {
+      env,
+      signal,
+      maxBuffer: Infinity,
+    });
     return stdout;
   };
 }
 
 /** Starts `cuspid-server serve`, and resolves when it accepts connections. */
 export function startServer(options: ServerOptions): Promise<RunningServer> {
-  const child = spawn(SERVER_BINARY, ['serve'], {
+  const child = spawn(BINARIES[options.profile ?? 'dev'], ['serve'], {
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       ...process.env,
