@@ -1,7 +1,17 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { type Attendance, createCpdRecords } from '@/helpers/cpd/cpdRecords';
 import { createProvisionalItem } from '@/helpers/schedule/scheduleItems';
-import type { Event, Exhibitor, Registration, ScheduleItem, Session, Speaker, User } from '@/types/api';
+import type {
+  Event,
+  Exhibitor,
+  Registration,
+  ScheduleItem,
+  Session,
+  Speaker,
+  Sponsor,
+  User,
+} from '@/types/api';
 
 /** Returns the instant of a wall-clock `time` in Sydney, by default on the event's first day. */
 export function toSydneyInstant(time: string, date = '2027-03-18') {
@@ -90,6 +100,19 @@ export function createExhibitor(overrides: Partial<Exhibitor> = {}): Exhibitor {
   };
 }
 
+export function createSponsor(overrides: Partial<Sponsor> = {}): Sponsor {
+  return {
+    id: randomUUID(),
+    eventId: randomUUID(),
+    name: 'Jarrah Finance',
+    tier: 'silver',
+    blurb: 'Proud to support the business stream.',
+    logoUrl: null,
+    exhibitorId: null,
+    ...overrides,
+  };
+}
+
 export function createUser(overrides: Partial<User> = {}): User {
   const id = randomUUID();
   return { id, email: `${id}@example.com`, createdAt: new Date().toISOString(), roles: [], ...overrides };
@@ -114,4 +137,23 @@ export function createRegistration(overrides: Partial<Registration> = {}): Regis
     createdAt: new Date().toISOString(),
     ...overrides,
   };
+}
+
+export function createCpdRecord(
+  overrides: Partial<Attendance> = {},
+  { event = createEvent(), registration = createRegistration() } = {},
+) {
+  const attendance: Attendance = {
+    registrationId: registration.id,
+    eventId: event.id,
+    sessionId: randomUUID(),
+    title: 'Predictable posterior composites',
+    startsAt: toSydneyInstant('10:00'),
+    speakerNames: [],
+    cpdHours: 1,
+    cpdCategory: 'scientific',
+    recordedAt: toSydneyInstant('09:58'),
+    ...overrides,
+  };
+  return createCpdRecords([attendance], [event], [registration])[0]!;
 }

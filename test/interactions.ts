@@ -45,6 +45,21 @@ export function pressTab(title: string) {
   return pressElement(screen.getByTestId(`tab-${title}`));
 }
 
+/** Presses the action that a swipe reveals. */
+export function pressSwipeAction(label: string) {
+  return pressElement(screen.getByText(label, { includeHiddenElements: true }));
+}
+
+export async function selectFieldOption(fieldLabel: string, optionLabel: string) {
+  await pressButton(fieldLabel);
+  await pressRadio(optionLabel);
+}
+
+/** Returns the visible texts that match `pattern`, in screen order. */
+export function listTexts(pattern: RegExp) {
+  return screen.queryAllByText(pattern).map(({ props }) => props.children);
+}
+
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await settleApp();
@@ -58,4 +73,9 @@ export async function requestCode(email: string) {
 export async function signInAs(email: string) {
   await requestCode(email);
   await typeText('Six-digit code', SIGN_IN_CODE);
+}
+
+export async function signOut() {
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
 }

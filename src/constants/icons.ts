@@ -16,7 +16,6 @@ export const ICONS = {
   calendarAdd: { ios: 'calendar.badge.plus', android: 'calendar_add_on' },
   camera: { ios: 'camera', android: 'photo_camera' },
   cancel: { ios: 'xmark.circle', android: 'cancel' },
-  check: { ios: 'checkmark', android: 'check' },
   checkCircle: { ios: 'checkmark.circle.fill', android: 'check_circle', isFilled: true },
   checkIn: { ios: 'person.crop.circle.badge.checkmark', android: 'how_to_reg' },
   chevronDown: { ios: 'chevron.down', android: 'keyboard_arrow_down' },

@@ -1,20 +1,20 @@
-import { createCurrentUserQuery } from '@/queries/account/currentUserQuery';
-import { createConnectionsQuery } from '@/queries/connections/connectionsQuery';
-import { CONTENT_KINDS, createContentQuery } from '@/queries/content/contentQuery';
-import { createAttendanceQuery } from '@/queries/cpd/attendanceQuery';
-import { createEventsQuery } from '@/queries/events/eventsQuery';
-import { createPreferredQuery } from '@/queries/exhibitors/preferredQuery';
-import { createContactRequestsQuery } from '@/queries/leads/contactRequests';
-import { createLeadsQuery } from '@/queries/leads/leadsQuery';
-import { createSlotsQuery } from '@/queries/meetings/slotsQuery';
-import { createRegistrationsQuery } from '@/queries/registrations/registrationsQuery';
-import { createScheduleQuery } from '@/queries/schedule/scheduleQuery';
-import { createSettingsQuery } from '@/queries/settings/settingsQuery';
-import { createVotesQuery } from '@/queries/voting/votesQuery';
 import type { StaffRole } from '@/types/api';
 
+import { createCurrentUserQuery } from './account/currentUserQuery';
+import { createConnectionsQuery } from './connections/connectionsQuery';
+import { CONTENT_KINDS, createContentQuery } from './content/contentQuery';
+import { createAttendanceQuery } from './cpd/attendanceQuery';
+import { createEventsQuery } from './events/eventsQuery';
+import { createPreferredQuery } from './exhibitors/preferredQuery';
+import { createContactRequestsQuery } from './leads/contactRequests';
+import { createLeadsQuery } from './leads/leadsQuery';
+import { createSlotsQuery } from './meetings/slotsQuery';
 import type { MutationContext } from './mutationDefinition';
 import type { QueryDefinition } from './queryDefinition';
+import { createRegistrationsQuery } from './registrations/registrationsQuery';
+import { createScheduleQuery } from './schedule/scheduleQuery';
+import { createSettingsQuery } from './settings/settingsQuery';
+import { createVotesQuery } from './voting/votesQuery';
 
 const USER_QUERY_FACTORIES = [
   createAttendanceQuery,

@@ -1,15 +1,21 @@
-import { CHECK_IN_MUTATIONS } from '@/queries/checkIn/checkInMutations';
-import { CONNECTION_MUTATIONS } from '@/queries/connections/connectionMutations';
-import { EXHIBITOR_MUTATIONS } from '@/queries/exhibitors/exhibitorMutations';
+import { selfCheckInMutation } from '@/queries/checkIn/selfCheckInMutation';
+import { contactMutation } from '@/queries/connections/contactMutation';
+import { preferredMutation } from '@/queries/exhibitors/preferredMutation';
+import { kioskScanMutation } from '@/queries/kiosk/kioskScanMutation';
+import { contactRequestMutation } from '@/queries/leads/contactRequests';
 import type { MutationDefinition } from '@/queries/mutationDefinition';
 import { starMutation } from '@/queries/schedule/starMutation';
 import { leadTimeMutation } from '@/queries/settings/leadTimeMutation';
+import { voteMutation } from '@/queries/voting/voteMutation';
 
 /** Every write that the queue can send. */
 export const MUTATION_DEFINITIONS: MutationDefinition<unknown>[] = [
-  starMutation,
+  contactMutation,
+  contactRequestMutation,
+  kioskScanMutation,
   leadTimeMutation,
-  ...CHECK_IN_MUTATIONS,
-  ...CONNECTION_MUTATIONS,
-  ...EXHIBITOR_MUTATIONS,
+  preferredMutation,
+  selfCheckInMutation,
+  starMutation,
+  voteMutation,
 ];

@@ -19,9 +19,10 @@ import {
   createRegistration,
   createSession,
   createSpeaker,
+  createSponsor,
   createUser,
 } from '../factories';
-import { HttpError } from './FakeRouter';
+import { HttpError, requireFound } from './FakeRouter';
 
 /** The rows that several domains of the fake API share. Added rows belong to `event` and `user` by default. */
 export class FakeData {
@@ -65,6 +66,10 @@ export class FakeData {
     return appendRow(this.exhibitors, createExhibitor({ eventId: this.event.id, ...overrides }));
   }
 
+  addSponsor(overrides?: Partial<Sponsor>): Sponsor {
+    return appendRow(this.sponsors, createSponsor({ eventId: this.event.id, ...overrides }));
+  }
+
   addRegistration(overrides?: Partial<Registration>): Registration {
     return appendRow(
       this.registrations,
@@ -88,6 +93,11 @@ export class FakeData {
 
   listRegistrations(user: User) {
     return this.registrations.filter(({ userId }) => userId === user.id);
+  }
+
+  requireExhibitor(exhibitorId: string) {
+    const exhibitor = this.exhibitors.find(({ id }) => id === exhibitorId);
+    return requireFound(exhibitor, 'exhibitor_not_found', 'This exhibitor is no longer at the event.');
   }
 
   requireRegistration(user: User, eventId: string) {

@@ -20,7 +20,7 @@ async function openConfirmation() {
   app.device.notifications.permission = 'granted';
   app.data.addRegistration();
   app.data.addStarredSession();
-  app.api.exhibitors.addVote(app.data.addExhibitor().id);
+  app.api.votes.addVote(app.data.addExhibitor().id);
   await app.launchSignedIn();
   await pressButton('Settings');
   app.api.setErrorResponse({ status: 502, body: 'Bad Gateway', requestPattern: /PUT \/settings/ });

@@ -6,7 +6,7 @@ import { parseCsv } from '../parseCsv';
 import { TestApp } from '../TestApp';
 
 /** The user has earned 0.5 scientific hours at the selected event. */
-function createApp() {
+function createTestApp() {
   const app = new TestApp();
   app.data.addRegistration();
   const session = app.api.cpd.addAttendedSession({ title: 'Medical emergencies', cpdHours: 0.5 });
@@ -31,7 +31,7 @@ function readLogbook(app: TestApp) {
 }
 
 test('Home shows the earned and planned hours', async () => {
-  const { app } = createApp();
+  const { app } = createTestApp();
   app.data.addStarredSession({ cpdHours: 3.5 });
 
   await app.launchSignedIn();
@@ -41,7 +41,7 @@ test('Home shows the earned and planned hours', async () => {
 
 describe('Session Detail', () => {
   test('shows the hours earned at an attended session', async () => {
-    const { app, session } = createApp();
+    const { app, session } = createTestApp();
 
     await app.launchSignedIn(`/sessions/${session.id}`);
 
@@ -49,7 +49,7 @@ describe('Session Detail', () => {
   });
 
   test('leads to the badge on the day of the session', async () => {
-    const { app } = createApp();
+    const { app } = createTestApp();
     await app.launchSignedIn(`/sessions/${app.data.addSession().id}`);
 
     await pressButton('Show badge');
@@ -58,7 +58,7 @@ describe('Session Detail', () => {
   });
 
   test('says how to earn the hours of a session that was not attended', async () => {
-    const { app } = createApp();
+    const { app } = createTestApp();
 
     await app.launchSignedIn(`/sessions/${app.data.addSession().id}`);
 
@@ -75,7 +75,7 @@ describe('My CPD', () => {
   });
 
   test('"This event" totals its own hours by category', async () => {
-    const { app } = createApp();
+    const { app } = createTestApp();
     app.api.cpd.addAttendedSession({ cpdHours: 1.25, cpdCategory: null });
     addPastEvent(app);
 
@@ -88,7 +88,7 @@ describe('My CPD', () => {
   });
 
   test('"All events" compares each cycle, latest first, with the required hours', async () => {
-    const { app } = createApp();
+    const { app } = createTestApp();
     addPastEvent(app, '2025-12-01');
     addPastEvent(app, '2025-11-30');
     await app.launchSignedIn('/cpd');
@@ -104,7 +104,7 @@ describe('My CPD', () => {
   });
 
   test('opening the screen fetches hours that an organiser has corrected', async () => {
-    const { app, session } = createApp();
+    const { app, session } = createTestApp();
     await app.launchSignedIn();
     session.cpdHours = 1;
 
@@ -116,7 +116,7 @@ describe('My CPD', () => {
 
 describe('exports', () => {
   test('the logbook has a row for each session of this event', async () => {
-    const { app, session } = createApp();
+    const { app, session } = createTestApp();
     session.speakerIds = [app.data.addSpeaker().id, app.data.addSpeaker({ name: 'Zoë Nguyễn' }).id];
     addPastEvent(app);
     await app.launchSignedIn('/cpd');
@@ -136,8 +136,8 @@ describe('exports', () => {
     ]);
   });
 
-  test('a cancelled session is left out', async () => {
-    const { app } = createApp();
+  test('a cancelled session is omitted', async () => {
+    const { app } = createTestApp();
     app.api.cpd.addAttendedSession({ status: 'cancelled' });
     await app.launchSignedIn('/cpd');
 
@@ -147,7 +147,7 @@ describe('exports', () => {
   });
 
   test('the certificate is shared offline, without an earlier visit to My CPD', async () => {
-    const { app } = createApp();
+    const { app } = createTestApp();
     await app.launchSignedIn();
     await app.setAirplaneMode(true);
     await app.restartApp('/cpd');
@@ -164,7 +164,7 @@ describe('exports', () => {
   });
 
   test('a failed export shows an error and can be tried again', async () => {
-    const { app } = createApp();
+    const { app } = createTestApp();
     jest.spyOn(app.device.sharing, 'shareDocument').mockRejectedValue(new Error('ENOSPC'));
     await app.launchSignedIn('/cpd');
 
@@ -199,7 +199,7 @@ describe('account deletion', () => {
   });
 
   test('says so when the records cannot be loaded', async () => {
-    const { app } = createApp();
+    const { app } = createTestApp();
     app.api.setErrorResponse({ status: 503, body: '', requestPattern: /attendance/ });
     await app.launchSignedIn('/settings');
 

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSponsor } from '../createSponsor';
-import { pressButton, pressRadio, pressSegment, pressTab, typeText } from '../interactions';
+import { listTexts, pressButton, pressRadio, pressSegment, pressTab, typeText } from '../interactions';
 import { TestApp } from '../TestApp';
 
 const EXHIBITOR_SEARCH = 'Search suppliers or products';
 
-function createApp() {
+function createTestApp() {
   const app = new TestApp();
   const { data } = app;
   data.addSpeaker({ id: 'mei', name: 'Dr Mei Tanaka', photoUrl: '/images/mei.jpg' });
@@ -25,29 +24,22 @@ function createApp() {
     logoUrl: '/images/acacia.png',
   });
   data.addExhibitor({ name: 'Banksia X-ray', boothNumber: 'B04' });
-  const eventId = data.event.id;
-  data.sponsors.push(
-    createSponsor({ id: 'jarrah', eventId, name: 'Jarrah Finance', logoUrl: '/images/jarrah.png' }),
-    createSponsor({ id: 'group', eventId, name: 'Acacia Group', tier: 'platinum', exhibitorId: 'acacia' }),
-  );
+  data.addSponsor({ id: 'jarrah', name: 'Jarrah Finance', logoUrl: '/images/jarrah.png' });
+  data.addSponsor({ id: 'group', name: 'Acacia Group', tier: 'platinum', exhibitorId: 'acacia' });
   return app;
 }
 
 async function openScreen(url: string) {
-  const app = createApp();
+  const app = createTestApp();
   await app.launchSignedIn(url);
   return app;
 }
 
 async function openWithPreferred(url: string) {
-  const app = createApp();
-  app.api.exhibitors.addPreferred('acacia');
+  const app = createTestApp();
+  app.api.preferred.addPreferred('acacia');
   await app.launchSignedIn(url);
   return app;
-}
-
-function listTexts(pattern: RegExp) {
-  return screen.queryAllByText(pattern).map(({ props }) => props.children);
 }
 
 function listExhibitorNames() {
@@ -134,7 +126,7 @@ describe('Preferred exhibitors', () => {
 
     await pressButton('Mark preferred');
 
-    expect(app.api.exhibitors.listPreferred()).toMatchObject([{ exhibitorId: 'acacia' }]);
+    expect(app.api.preferred.listPreferred()).toMatchObject([{ exhibitorId: 'acacia' }]);
   });
 
   test('removing a mark deletes it on the server', async () => {
@@ -142,7 +134,7 @@ describe('Preferred exhibitors', () => {
 
     await pressButton('Remove from preferred: Acacia Imaging');
 
-    expect(app.api.exhibitors.listPreferred()).toEqual([]);
+    expect(app.api.preferred.listPreferred()).toEqual([]);
   });
 
   test('changes made offline show after a restart', async () => {
@@ -158,7 +150,7 @@ describe('Preferred exhibitors', () => {
   });
 
   test('the Preferred tab offers a retry when the marks failed to load', async () => {
-    const app = createApp();
+    const app = createTestApp();
     app.api.setErrorResponse({ status: 502, body: 'Bad Gateway', requestPattern: /preferred/ });
     await app.launchSignedIn('/exhibitors');
 
@@ -290,7 +282,7 @@ describe('Image prefetch', () => {
   });
 
   test('retries a failed download on reconnect', async () => {
-    const app = createApp();
+    const app = createTestApp();
     app.device.cacheImage.mockImplementation(async (url) => !url.endsWith('mei.jpg'));
     await app.launchSignedIn();
     await app.setAirplaneMode(true);

@@ -6,7 +6,7 @@ import type { Registration } from '@/types/api';
 
 import { emitCameraFrame, enterShortCode, queryCamera, scanQrCode } from '../camera';
 import { createRegistration, createTimeRange, toSydneyInstant } from '../factories';
-import { advanceTime, pressButton, runAndSettle, signInAs, typeText } from '../interactions';
+import { advanceTime, pressButton, runAndSettle, signInAs, signOut, typeText } from '../interactions';
 import { TestApp } from '../TestApp';
 
 /** The user is kiosk staff, with no registration of their own. */
@@ -18,11 +18,7 @@ class KioskApp extends TestApp {
 
   constructor(now?: string) {
     super({ now });
-    this.grantKioskRole();
-  }
-
-  grantKioskRole(eventId = this.data.event.id) {
-    this.data.user.roles.push({ eventId, role: 'kioskStaff', exhibitorId: null });
+    this.data.grantKioskRole();
   }
 
   addAttendee(overrides?: Partial<Registration>) {
@@ -70,21 +66,21 @@ async function rejectScanByRevokingRole() {
   return app;
 }
 
-async function signOut() {
-  await pressButton('Sign out');
-  await pressButton('Yes, sign out');
-}
-
 const SESSION_PROMPT = 'Which session are people entering?';
 
 describe('access', () => {
-  test('kiosk staff open the kiosk from Home, and the screen stays awake', async () => {
+  test('kiosk staff open the kiosk from Home', async () => {
     const app = new KioskApp();
     await app.launchSignedIn();
 
     await pressButton(/^Kiosk check-in/);
 
     expect(queryCamera()).toBeOnTheScreen();
+  });
+
+  test('the screen stays awake', async () => {
+    const app = await openKiosk();
+
     expect(app.device.display.isKeptAwake).toBe(true);
   });
 
@@ -350,7 +346,7 @@ describe('queue', () => {
 
   test('a rejected scan is sent again, with its scan time, once the role is restored', async () => {
     const app = await rejectScanByRevokingRole();
-    app.grantKioskRole();
+    app.data.grantKioskRole();
     await app.setSydneyTime('11:00');
     await app.restartApp('/kiosk/rejected');
 
@@ -408,7 +404,7 @@ describe('roster', () => {
   test('is downloaded at sign-in for each event at which the user is kiosk staff', async () => {
     const app = new KioskApp();
     const secondEvent = app.data.addEvent({ startDate: '2027-06-01', endDate: '2027-06-02' });
-    app.grantKioskRole(secondEvent.id);
+    app.data.grantKioskRole(secondEvent.id);
     app.data.addEvent();
     await app.launchApp();
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { scanQrCode } from '../camera';
 import { createLeadNote } from '../contactFactories';
 import { toSydneyInstant } from '../factories';
-import { pressButton, pressRadio, typeText } from '../interactions';
+import { listTexts, pressButton, pressRadio, typeText } from '../interactions';
 import { parseCsv } from '../parseCsv';
 import { TestApp } from '../TestApp';
 
@@ -12,8 +12,7 @@ function createStaffApp() {
   const app = new TestApp();
   const contacts = app.api.connections;
   const exhibitorId = app.data.addExhibitor().id;
-  const role = { eventId: app.data.event.id, role: 'exhibitorStaff', exhibitorId } as const;
-  app.data.user.roles = [role];
+  const role = app.data.grantExhibitorRole(exhibitorId);
   return { app, contacts, exhibitorId, role, liam: contacts.addAttendee() };
 }
 
@@ -187,7 +186,7 @@ describe('a lead', () => {
   test('shows each source with its time', async () => {
     await openLead();
 
-    const texts = screen.getAllByText(/Requested|Booked|March/).map(({ props }) => props.children);
+    const texts = listTexts(/Requested|Booked|March/);
 
     expect(texts).toEqual([
       'Requested contact',

@@ -4,10 +4,10 @@ import { createTimeRange, toSydneyInstant } from '../factories';
 import {
   advanceTime,
   pressButton,
-  pressElement,
-  pressRadio,
   pressSegment,
+  pressSwipeAction,
   runAndSettle,
+  selectFieldOption,
 } from '../interactions';
 import { TestApp } from '../TestApp';
 
@@ -26,7 +26,7 @@ function createAttendeeApp() {
 function createStaffApp() {
   const app = new TestApp();
   const exhibitor = app.data.addExhibitor();
-  app.data.user.roles.push({ eventId: app.data.event.id, role: 'exhibitorStaff', exhibitorId: exhibitor.id });
+  app.data.grantExhibitorRole(exhibitor.id);
   const slot = app.api.meetings.addSlot(exhibitor.id, SLOT_TIME, app.data.user.id);
   return { app, exhibitor, slot };
 }
@@ -51,15 +51,6 @@ function addOtherAttendee({ data }: TestApp) {
 async function bookSlotTime() {
   await pressButton(/^12:30 pm/);
   await pressButton('Confirm booking');
-}
-
-function pressSwipeAction() {
-  return pressElement(screen.getByText('Cancel', { includeHiddenElements: true }));
-}
-
-async function selectOption(fieldLabel: string, optionLabel: string) {
-  await pressButton(fieldLabel);
-  await pressRadio(optionLabel);
 }
 
 describe('booking', () => {
@@ -198,7 +189,7 @@ describe('cancellation by the attendee', () => {
   test('the swipe action frees the slot and removes the reminder after confirmation', async () => {
     const { app, slot } = await launchWithBooking();
 
-    await pressSwipeAction();
+    await pressSwipeAction('Cancel');
     await pressButton('Yes, cancel meeting');
 
     expect(slot.booking).toBeNull();
@@ -209,7 +200,7 @@ describe('cancellation by the attendee', () => {
   test('"Keep meeting" changes nothing', async () => {
     const { slot } = await launchWithBooking();
 
-    await pressSwipeAction();
+    await pressSwipeAction('Cancel');
     await pressButton('Keep meeting');
 
     expect(slot.booking).not.toBeNull();
@@ -230,7 +221,7 @@ describe('cancellation by the attendee', () => {
     const { app } = await launchWithBooking();
     await app.setAirplaneMode(true);
 
-    await pressSwipeAction();
+    await pressSwipeAction('Cancel');
     await pressButton('Yes, cancel meeting');
 
     expect(screen.getByText(/needs an internet connection/)).toBeVisible();
@@ -261,7 +252,7 @@ describe('notices', () => {
   test("the user's own cancellation shows no notice", async () => {
     const { app } = await launchWithBooking();
 
-    await pressSwipeAction();
+    await pressSwipeAction('Cancel');
     await pressButton('Yes, cancel meeting');
     await app.resumeApp();
 
@@ -281,7 +272,7 @@ describe('notices', () => {
 
   test("a sync that ends before the response to the user's own cancellation leaves no notice", async () => {
     const { app } = await launchWithBooking();
-    await pressSwipeAction();
+    await pressSwipeAction('Cancel');
     app.api.setDelay(3000);
     await pressButton('Yes, cancel meeting');
     app.api.setDelay(0);
@@ -331,9 +322,9 @@ describe('exhibitor staff', () => {
     await pressButton('Publish times');
 
     await pressSegment('Fri 19');
-    await selectOption('From', '9:00 am');
-    await selectOption('To', '10:00 am');
-    await selectOption('Meeting length', '20 min');
+    await selectFieldOption('From', '9:00 am');
+    await selectFieldOption('To', '10:00 am');
+    await selectFieldOption('Meeting length', '20 min');
     await pressButton('Publish');
 
     expect(app.api.meetings.listSlots().slice(1)).toMatchObject([
@@ -347,7 +338,7 @@ describe('exhibitor staff', () => {
   test('an end before the start cannot be published', async () => {
     await createStaffApp().app.launchSignedIn('/meetings/publish');
 
-    await selectOption('To', '9:30 am');
+    await selectFieldOption('To', '9:30 am');
 
     expect(screen.getByText('Choose an end time after the start time')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();

@@ -211,7 +211,7 @@ describe('Meetings', () => {
   test('a booking at the booth of a representative gives a notice', async () => {
     const app = new TestApp();
     const exhibitorId = app.data.addExhibitor().id;
-    app.data.user.roles = [{ eventId: app.data.event.id, role: 'exhibitorStaff', exhibitorId }];
+    app.data.grantExhibitorRole(exhibitorId);
     await app.launchSignedIn('/program');
     addMeeting(app, exhibitorId);
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTimeRange } from '../factories';
-import { advanceTime, pressButton, pressRadio, pressSegment, typeText } from '../interactions';
+import { advanceTime, listTexts, pressButton, pressRadio, pressSegment, typeText } from '../interactions';
 import { TestApp } from '../TestApp';
 
-const SEARCH_LABEL = 'Search sessions, speakers, rooms';
+const SEARCH_LABEL = 'Search the program';
 
 async function openProgram() {
   const app = new TestApp();
@@ -25,9 +25,7 @@ async function openProgram() {
 }
 
 function listTitles() {
-  return screen
-    .queryAllByText(/^(Composites|Buying a practice|Infection control)$/)
-    .map(({ props }) => props.children);
+  return listTexts(/^(Composites|Buying a practice|Infection control)$/);
 }
 
 describe('Program', () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import QRCode from 'react-native-qrcode-svg';
 
-import { pressButton, pressRadio, pressTab, runAndSettle, signInAs, typeText } from '../interactions';
+import { pressButton, pressTab, runAndSettle, selectFieldOption, signInAs, typeText } from '../interactions';
 import { TestApp } from '../TestApp';
 
 const MELBOURNE = {
@@ -15,10 +15,8 @@ const MELBOURNE = {
 async function fillForm({ mobile = '0491 570 156' } = {}) {
   await typeText('First name', 'Priya');
   await typeText('Last name', 'Raman');
-  await pressButton('Job role');
-  await pressRadio('Dentist');
-  await pressButton('State');
-  await pressRadio('Western Australia');
+  await selectFieldOption('Job role', 'Dentist');
+  await selectFieldOption('State', 'Western Australia');
   await typeText('Practice or company', 'Swan River Dental');
   await typeText('Mobile', mobile);
 }

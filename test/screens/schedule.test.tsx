@@ -4,12 +4,13 @@ import { createTimeRange, toSydneyInstant } from '../factories';
 import {
   advanceTime,
   pressButton,
-  pressElement,
   pressSegment,
+  pressSwipeAction,
   pressTab,
   runAndSettle,
   settleApp,
 } from '../interactions';
+import { launchAppWithStar } from '../liveUpdates';
 import { TestApp } from '../TestApp';
 
 const STAR_LABEL = 'Add Composites to My Schedule';
@@ -19,18 +20,6 @@ async function openProgram() {
   app.data.addSession({ title: 'Composites' });
   await app.launchSignedIn('/program');
   return app;
-}
-
-async function launchWithStar(initialUrl = '/schedule') {
-  const app = new TestApp();
-  app.device.notifications.permission = 'granted';
-  app.data.addStarredSession({ title: 'Composites' });
-  await app.launchSignedIn(initialUrl);
-  return app;
-}
-
-function pressSwipeAction() {
-  return pressElement(screen.getByText('Remove', { includeHiddenElements: true }));
 }
 
 describe('My Schedule', () => {
@@ -54,15 +43,15 @@ describe('My Schedule', () => {
   });
 
   test('the swipe action removes the star', async () => {
-    const app = await launchWithStar();
+    const { app } = await launchAppWithStar();
 
-    await pressSwipeAction();
+    await pressSwipeAction('Remove');
 
     expect(app.data.stars).toEqual([]);
   });
 
   test('the screen reader action removes the star', async () => {
-    const app = await launchWithStar();
+    const { app } = await launchAppWithStar();
 
     fireEvent(screen.getByRole('button', { name: 'Composites' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'remove' },
@@ -73,8 +62,8 @@ describe('My Schedule', () => {
   });
 
   test('undo restores a removed session', async () => {
-    await launchWithStar();
-    await pressSwipeAction();
+    await launchAppWithStar();
+    await pressSwipeAction('Remove');
 
     await pressButton('Undo');
 
@@ -165,15 +154,15 @@ describe('Reminders', () => {
   });
 
   test('removing an item cancels its reminder', async () => {
-    const app = await launchWithStar();
+    const { app } = await launchAppWithStar();
 
-    await pressSwipeAction();
+    await pressSwipeAction('Remove');
 
     expect(await app.listReminderTimes()).toEqual([]);
   });
 
   test('changing the lead time offline reschedules reminders', async () => {
-    const app = await launchWithStar('/settings');
+    const { app } = await launchAppWithStar('/settings');
     await app.setAirplaneMode(true);
 
     await pressSegment('30 min');
@@ -193,7 +182,7 @@ describe('Reminders', () => {
   });
 
   test('a tap on a reminder opens its session', async () => {
-    const app = await launchWithStar('/settings');
+    const { app } = await launchAppWithStar('/settings');
     const [reminder] = await app.device.notifications.listReminders();
 
     await runAndSettle(() => app.device.notifications.tapNotification(reminder!.target));
@@ -202,7 +191,7 @@ describe('Reminders', () => {
   });
 
   test('a tap that launches the app opens its session above the tabs', async () => {
-    const app = await launchWithStar();
+    const { app } = await launchAppWithStar();
     const [reminder] = await app.device.notifications.listReminders();
     screen.unmount();
     app.device.notifications.tapNotification(reminder!.target);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressSegment, signInAs, typeText } from '../interactions';
+import { pressButton, pressSegment, signInAs, signOut, typeText } from '../interactions';
 import { TestApp } from '../TestApp';
 
 async function openSettings() {
@@ -11,11 +11,6 @@ async function openSettings() {
   await app.launchSignedIn();
   await pressButton('Settings');
   return app;
-}
-
-async function signOut() {
-  await pressButton('Sign out');
-  await pressButton('Yes, sign out');
 }
 
 test('the lead time is stored on the server', async () => {

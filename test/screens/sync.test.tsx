@@ -3,7 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import { createScheduleItem, createTimeRange, toSydneyInstant } from '../factories';
 import { UNAUTHORIZED_CLOSE_CODE } from '../fakeApi/FakeLiveServer';
-import { advanceTime, pressButton, pressTab, runAndSettle } from '../interactions';
+import { advanceTime, pressButton, pressTab, runAndSettle, signOut } from '../interactions';
 import {
   announceContentChange,
   announceUserChange,
@@ -27,11 +27,6 @@ function failRequests(app: TestApp, requestPattern: RegExp) {
 
 function pullToRefresh() {
   return runAndSettle(() => void screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
-}
-
-async function signOut() {
-  await pressButton('Sign out');
-  await pressButton('Yes, sign out');
 }
 
 function getPushToken(app: TestApp) {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { MS_PER_MINUTE } from '@/constants/time';
 import type { Event } from '@/types/api';
 
 import { toSydneyInstant } from '../factories';
@@ -9,9 +10,8 @@ import { TestApp } from '../TestApp';
 const CLOSED = { votingClosesAt: toSydneyInstant('08:30') };
 const OPENING_SOON = { votingOpensAt: toSydneyInstant('09:01') };
 const CLOSING_SOON = { votingClosesAt: toSydneyInstant('09:01') };
-const ONE_MINUTE_MS = 60_000;
 
-function createApp(eventOverrides?: Partial<Event>) {
+function createTestApp(eventOverrides?: Partial<Event>) {
   const app = new TestApp();
   Object.assign(app.data.event, eventOverrides);
   app.data.addExhibitor({ id: 'coral', name: 'Coral', boothSize: 'small' });
@@ -22,7 +22,7 @@ function createApp(eventOverrides?: Partial<Event>) {
 }
 
 async function launchRegistered(eventOverrides?: Partial<Event>, url = '/voting') {
-  const app = createApp(eventOverrides);
+  const app = createTestApp(eventOverrides);
   app.data.addRegistration();
   await app.launchSignedIn(url);
   return app;
@@ -48,7 +48,7 @@ describe('while voting is open', () => {
     await castVote('Coral');
     await castVote('Ironbark');
 
-    expect(app.api.exhibitors.listVotes()).toMatchObject([{ boothSize: 'small', exhibitorId: 'ironbark' }]);
+    expect(app.api.votes.listVotes()).toMatchObject([{ boothSize: 'small', exhibitorId: 'ironbark' }]);
     expect(screen.getByRole('radio', { name: 'Your vote' })).toHaveTextContent(/Ironbark/);
   });
 
@@ -67,7 +67,7 @@ describe('while voting is open', () => {
 
     await pressRadio('Coral');
 
-    expect(app.api.exhibitors.listVotes()).toEqual([]);
+    expect(app.api.votes.listVotes()).toEqual([]);
   });
 
   test('a selection cannot be confirmed from the tab of another size', async () => {
@@ -97,14 +97,14 @@ describe('while voting is open', () => {
   });
 
   test('a user with no registration is offered one', async () => {
-    await createApp().launchSignedIn('/voting');
+    await createTestApp().launchSignedIn('/voting');
 
     expect(screen.getByRole('button', { name: 'Register' })).toBeVisible();
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
   test('the Home tile tells a user with no registration to register first', async () => {
-    await createApp().launchSignedIn();
+    await createTestApp().launchSignedIn();
 
     expect(screen.getByRole('button', { name: /^Booth Voting/ })).toHaveTextContent(/Register first/);
   });
@@ -150,7 +150,7 @@ describe('offline', () => {
 
     await app.setAirplaneMode(false);
 
-    expect(app.api.exhibitors.listVotes()).toMatchObject([{ exhibitorId: 'ironbark' }]);
+    expect(app.api.votes.listVotes()).toMatchObject([{ exhibitorId: 'ironbark' }]);
   });
 
   test('a change that arrives after closing is rejected, and the earlier vote stays', async () => {
@@ -158,7 +158,7 @@ describe('offline', () => {
     await castVote('Coral');
     await app.setAirplaneMode(true);
     await castVote('Ironbark');
-    await advanceTime(ONE_MINUTE_MS);
+    await advanceTime(MS_PER_MINUTE);
 
     await app.setAirplaneMode(false);
 
@@ -190,7 +190,7 @@ describe('outside the voting window', () => {
   test('voting opens without a reload', async () => {
     await launchRegistered(OPENING_SOON);
 
-    await advanceTime(ONE_MINUTE_MS);
+    await advanceTime(MS_PER_MINUTE);
 
     expect(getBooth('Coral')).toBeEnabled();
   });
@@ -199,7 +199,7 @@ describe('outside the voting window', () => {
     await launchRegistered(CLOSING_SOON);
     await pressRadio('Coral');
 
-    await advanceTime(ONE_MINUTE_MS);
+    await advanceTime(MS_PER_MINUTE);
 
     expect(getConfirmButton()).toBeDisabled();
   });
@@ -211,7 +211,7 @@ describe('published winners', () => {
     ['Medium', 'There is no winner in this size.', []],
     ['Large', 'Winner', ['Opal']],
   ])('%s shows "%s" to a user with no registration', async (size, heading, expectedNames) => {
-    await createApp({ ...CLOSED, winningExhibitorIds: ['coral', 'ironbark', 'opal'] }).launchSignedIn();
+    await createTestApp({ ...CLOSED, winningExhibitorIds: ['coral', 'ironbark', 'opal'] }).launchSignedIn();
     await pressButton('See the winners');
 
     await pressSegment(size);

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { RequestStatusBanner } from '@/components/ui/RequestStatusBanner';
 import { useAccountDeletion } from '@/hooks/account/useAccountDeletion';
 import { t } from '@/i18n';
 
@@ -9,6 +8,7 @@ import { Banner } from '../ui/Banner';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
+import { RequestStatusBanner } from '../ui/RequestStatusBanner';
 
 export function DeleteAccountRow(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);

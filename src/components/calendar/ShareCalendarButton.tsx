@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/ui/IconButton';
 import type { CalendarEntry } from '@/helpers/calendar/calendarEntries';
 import { formatCalendar } from '@/helpers/calendar/formatCalendar';
 import { useShareDocument } from '@/hooks/device/useShareDocument';
 import { t } from '@/i18n';
 import { useEvent } from '@/providers/contexts';
 import type { SharedDocument } from '@/services/sharingService';
+
+import { IconButton } from '../ui/IconButton';
 
 interface ShareCalendarButtonProps {
   /** The name of the .ics file, without its extension. */

@@ -74,7 +74,7 @@ function GeofenceMethod(): ReactNode {
       title={t('checkIn.locationTitle')}
       hint={t('checkIn.locationHint', { distance: formatDistance(geofenceMeters) })}
     >
-      <ErrorBanner message={describeFailure(attempt, venueName)} />
+      <ErrorBanner message={formatAttemptError(attempt, venueName)} />
       <Button
         variant="tonal"
         label={t(isLocating ? 'checkIn.locating' : 'checkIn.checkIn')}
@@ -85,7 +85,7 @@ function GeofenceMethod(): ReactNode {
   );
 }
 
-function describeFailure(attempt: GeofenceAttempt, venue: string): string | null {
+function formatAttemptError(attempt: GeofenceAttempt, venue: string): string | null {
   if (attempt.status === 'tooFar')
     return t('checkIn.tooFar', { distance: formatDistance(attempt.distanceMeters), venue });
   return attempt.status === 'noFix' ? t('checkIn.noFix') : null;

@@ -7,9 +7,10 @@ import { useContactSearch } from '@/hooks/contacts/useContactSearch';
 import { t } from '@/i18n';
 import { useEvent } from '@/providers/contexts';
 
-import { ContactList, NoMatchingContacts } from '../contacts/ContactList';
+import { ContactList } from '../contacts/ContactList';
 import { ContactRow } from '../contacts/ContactRow';
 import { CsvExportButton } from '../contacts/CsvExportButton';
+import { NoMatchingContacts } from '../contacts/NoMatchingContacts';
 import { PendingScansLabel } from '../contacts/PendingScansLabel';
 import { RowCaption } from '../contacts/RowCaption';
 import { ScreenHeader } from '../ui/ScreenHeader';

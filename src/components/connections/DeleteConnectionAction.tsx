@@ -12,7 +12,7 @@ export function DeleteConnectionAction({ contact }: { contact: Contact }): React
   const { deleteConnection } = useContactActions(contact);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function deleteAndLeave(): void {
+  function confirmDeletion(): void {
     setIsConfirming(false);
     router.back();
     void deleteConnection();
@@ -32,7 +32,7 @@ export function DeleteConnectionAction({ contact }: { contact: Contact }): React
         title={t('connections.deleteTitle')}
         message={t(isLead(contact) ? 'connections.deleteLeadMessage' : 'connections.deleteMessage')}
         confirmLabel={t('connections.confirmDelete')}
-        onConfirm={deleteAndLeave}
+        onConfirm={confirmDeletion}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -13,7 +13,6 @@ import { Button } from '../ui/Button';
 import { ListFrame } from '../ui/ListFrame';
 import { LoadBoundary } from '../ui/LoadBoundary';
 import { RowGroupItem } from '../ui/RowGroup';
-import { StatusView } from '../ui/StatusView';
 
 interface ContactListProps {
   contacts: Contact[];
@@ -58,20 +57,8 @@ export function ContactList({
       }}
       footer={<Button icon="scan" label={t('connections.scan')} onPress={() => router.push('/scan')} />}
     >
-      {/* Pending scans are listed before the stored contacts have loaded, and must not pass for all of them. */}
+      {/* Shows the loading or error state while only pending scans are listed. */}
       {contacts.length > 0 && <LoadBoundary loadState={loadState}>{null}</LoadBoundary>}
     </ListFrame>
-  );
-}
-
-export function NoMatchingContacts({ onReset }: { onReset: () => void }): ReactNode {
-  return (
-    <StatusView
-      icon="search"
-      tone="secondary"
-      title={t('connections.noResultsTitle')}
-      message={t('connections.noResultsMessage')}
-      action={{ label: t('connections.showAll'), onPress: onReset }}
-    />
   );
 }

@@ -27,7 +27,7 @@ export function NoteSheet({ isOpen, ...formProps }: NoteFormProps & { isOpen: bo
 function NoteForm({ note, isShared, onSave, onClose }: NoteFormProps): ReactNode {
   const draft = useNoteDraft(note, onSave);
 
-  async function saveAndClose(): Promise<void> {
+  async function submitNote(): Promise<void> {
     Keyboard.dismiss();
     if (await draft.saveDraft()) onClose();
   }
@@ -35,7 +35,7 @@ function NoteForm({ note, isShared, onSave, onClose }: NoteFormProps): ReactNode
   return (
     <>
       <NoteField autoFocus draft={draft} isShared={isShared} />
-      <Button label={t('connections.saveNote')} onPress={saveAndClose} />
+      <Button label={t('connections.saveNote')} onPress={submitNote} />
     </>
   );
 }

@@ -16,7 +16,7 @@ export function RejectedScanActions({ contact }: { contact: Contact }): ReactNod
   const [openSheet, setOpenSheet] = useState<'code' | 'discard' | null>(null);
   const isMistyped = isUnknownBadge(contact) && contact.unresolvedScan?.badge.kind === 'code';
 
-  function discardAndLeave(): void {
+  function discardScanAndGoBack(): void {
     setOpenSheet(null);
     router.back();
     void discardScans(contact.id);
@@ -33,7 +33,7 @@ export function RejectedScanActions({ contact }: { contact: Contact }): ReactNod
         leadRating: contact.leadRating ?? undefined,
       },
     );
-    if (contactId && contactId !== contact.id) discardAndLeave();
+    if (contactId && contactId !== contact.id) discardScanAndGoBack();
   }
 
   return (
@@ -65,7 +65,7 @@ export function RejectedScanActions({ contact }: { contact: Contact }): ReactNod
         title={t('connections.discardTitle')}
         message={t('connections.discardMessage')}
         confirmLabel={t('connections.confirmDiscard')}
-        onConfirm={discardAndLeave}
+        onConfirm={discardScanAndGoBack}
         onClose={() => setOpenSheet(null)}
       />
     </>

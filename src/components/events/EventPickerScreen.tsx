@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { getEventPhase } from '@/helpers/events/eventDates';
 import { useNow } from '@/hooks/device/useDeviceState';
 import { useEvents } from '@/hooks/events/useEvents';
 import { t } from '@/i18n';
 
 import { EventCard } from './EventCard';
+import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListFrame } from '../ui/ListFrame';

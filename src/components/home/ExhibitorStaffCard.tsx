@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { LeadsHomeRow } from '@/components/leads/LeadsHomeRow';
-import { MeetingsHomeRow } from '@/components/meetings/MeetingsHomeRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
+
+import { LeadsHomeRow } from '../leads/LeadsHomeRow';
+import { MeetingsHomeRow } from '../meetings/MeetingsHomeRow';
+import { RowGroup } from '../ui/RowGroup';
 
 export function ExhibitorStaffCard(): ReactNode {
   const exhibitorId = useOwnExhibitorId();

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { KioskHomeCard } from '@/components/kiosk/KioskHomeCard';
 import { useEvent } from '@/providers/contexts';
 import { CITY_GRADIENTS } from '@/tokens/colors';
 
@@ -14,6 +13,7 @@ import { CheckInTile } from '../checkIn/CheckInTile';
 import { ConnectionsHomeRow } from '../connections/ConnectionsHomeRow';
 import { CpdHomeRow } from '../cpd/CpdHomeRow';
 import { ExhibitorsTile } from '../exhibitors/ExhibitorsTile';
+import { KioskHomeCard } from '../kiosk/KioskHomeCard';
 import { SpeakersTile } from '../speakers/SpeakersTile';
 import { SponsorsTile } from '../sponsors/SponsorsTile';
 import { GradientBackdrop } from '../ui/GradientBackdrop';

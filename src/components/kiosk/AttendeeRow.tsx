@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatAttendeeDetails } from '@/helpers/kiosk/kioskText';
 import type { Attendee } from '@/helpers/kiosk/verdict';
+import { formatRoleAndCompany } from '@/helpers/registration/jobRoleText';
 import { formatRelativeToDay } from '@/helpers/time/formatTime';
 import { useNow } from '@/hooks/device/useDeviceState';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
@@ -41,7 +41,7 @@ export function AttendeeRow({ attendee, admittedAt, onCheckIn }: AttendeeRowProp
   return (
     <ListRow
       title={attendee.name}
-      subtitle={formatAttendeeDetails(attendee)}
+      subtitle={formatRoleAndCompany(attendee)}
       trailing={!isLargeText && button}
     >
       {isLargeText && button}

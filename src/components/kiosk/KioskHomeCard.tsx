@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { RowGroup } from '@/components/ui/RowGroup';
 import { joinDetails } from '@/helpers/text/joinDetails';
 import { useIsKioskStaff } from '@/hooks/kiosk/useIsKioskStaff';
 import { useQueuedScans } from '@/hooks/kiosk/useQueuedScans';
@@ -9,6 +8,7 @@ import { t } from '@/i18n';
 
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
 
 export function KioskHomeCard(): ReactNode {
   const isKioskStaff = useIsKioskStaff();

@@ -6,7 +6,8 @@ import type { Attendee } from '@/helpers/kiosk/verdict';
 import { useScreenAwake } from '@/hooks/device/useDisplay';
 import { useKioskDoor } from '@/hooks/kiosk/useKioskDoor';
 import { useAdmissions, useRoster } from '@/hooks/kiosk/useRoster';
-import { useScanRecorder, useVerdictFeedback } from '@/hooks/kiosk/useScanRecorder';
+import { useScanRecorder } from '@/hooks/kiosk/useScanRecorder';
+import { useVerdictFeedback } from '@/hooks/kiosk/useVerdictFeedback';
 import { useToast } from '@/hooks/ui/useToast';
 import { t } from '@/i18n';
 

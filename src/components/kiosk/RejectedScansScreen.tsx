@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import { useQueuedScans, useRejectedScanActions } from '@/hooks/kiosk/useQueuedScans';
+import { useQueuedScans } from '@/hooks/kiosk/useQueuedScans';
 import { useRoster } from '@/hooks/kiosk/useRoster';
+import { useRejectionActions } from '@/hooks/sync/useQueue';
 import { t } from '@/i18n';
 
 import { RejectedScanCard } from './RejectedScanCard';
@@ -14,13 +15,13 @@ import { StatusView } from '../ui/StatusView';
 
 export function RejectedScansScreen(): ReactNode {
   const mutations = useQueuedScans('rejected');
-  const { resendScan, removeScan } = useRejectedScanActions();
+  const { resendMutation, dismissRejection } = useRejectionActions();
   // The scans are local. Only the names come from the server.
   const { refreshData } = useRoster().loadState;
   const [removalId, setRemovalId] = useState<string | null>(null);
 
   function confirmRemoval(): void {
-    if (removalId) removeScan(removalId);
+    if (removalId) void dismissRejection(removalId);
     setRemovalId(null);
   }
 
@@ -41,7 +42,7 @@ export function RejectedScansScreen(): ReactNode {
         renderItem={({ item }) => (
           <RejectedScanCard
             mutation={item}
-            onResend={() => resendScan(item.id)}
+            onResend={() => resendMutation(item.id)}
             onRemove={() => setRemovalId(item.id)}
           />
         )}
@@ -58,7 +59,7 @@ export function RejectedScansScreen(): ReactNode {
             <Button
               icon="refresh"
               label={t('kiosk.rejected.resendAll', { count: mutations.length })}
-              onPress={() => mutations.forEach(({ id }) => resendScan(id))}
+              onPress={() => mutations.forEach(({ id }) => resendMutation(id))}
             />
           )
         }

@@ -3,8 +3,8 @@ import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { twJoin } from 'tailwind-merge';
 
-import { formatAttendeeDetails } from '@/helpers/kiosk/kioskText';
 import type { CheckedInVerdict, Verdict } from '@/helpers/kiosk/verdict';
+import { formatRoleAndCompany } from '@/helpers/registration/jobRoleText';
 import { formatRelativeToDay } from '@/helpers/time/formatTime';
 import { useNow } from '@/hooks/device/useDeviceState';
 import { t } from '@/i18n';
@@ -100,7 +100,7 @@ function AttendeeSummary({
           {attendee.name}
         </AppText>
         <AppText color="onDark" numberOfLines={1} className="text-center">
-          {formatAttendeeDetails(attendee)}
+          {formatRoleAndCompany(attendee)}
         </AppText>
       </View>
       <View className={twJoin('rounded-2xl px-4 py-1.5', isRepeat ? 'bg-black/30' : 'bg-transparent')}>

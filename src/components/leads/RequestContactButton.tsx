@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { getEventPhase } from '@/helpers/events/eventDates';
-import { useNow } from '@/hooks/device/useDeviceState';
+import { useHasEventEnded } from '@/hooks/events/useHasEventEnded';
 import { useContactRequest } from '@/hooks/leads/useContactRequest';
 import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
 import { useActiveRegistration } from '@/hooks/registration/useRegistrations';
@@ -20,7 +19,7 @@ import { IconTile } from '../ui/IconTile';
 
 export function RequestContactButton({ exhibitor }: { exhibitor: Exhibitor }): ReactNode {
   const event = useEvent();
-  const hasEventEnded = getEventPhase(event, useNow()) === 'ended';
+  const hasEventEnded = useHasEventEnded();
   const isOwnExhibitor = useOwnExhibitorId() === exhibitor.id;
   const { data: registration } = useActiveRegistration();
   const { isRequested, isPending, requestContact } = useContactRequest(exhibitor.id);

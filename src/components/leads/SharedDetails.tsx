@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatJobRole } from '@/helpers/contacts/contactText';
+import { formatJobRole } from '@/helpers/registration/jobRoleText';
 import { formatFullName } from '@/helpers/text/names';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { t } from '@/i18n';

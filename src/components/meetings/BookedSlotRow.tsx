@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { formatRoleAndCompany } from '@/helpers/meetings/formatRoleAndCompany';
 import type { MeetingSlot } from '@/helpers/meetings/slots';
+import { formatRoleAndCompany } from '@/helpers/registration/jobRoleText';
 import { formatTimeRange } from '@/helpers/time/formatTime';
 import { hasEnded } from '@/helpers/time/timeRange';
 import { useNow } from '@/hooks/device/useDeviceState';

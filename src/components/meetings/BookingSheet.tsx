@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { RequestStatusBanner } from '@/components/ui/RequestStatusBanner';
 import { formatBooth } from '@/helpers/exhibitors/formatBooth';
 import type { BookableTime } from '@/helpers/meetings/slots';
 import { useBooking } from '@/hooks/meetings/useBooking';
@@ -12,6 +11,7 @@ import { SharedDetails } from '../leads/SharedDetails';
 import { ClashBanner } from '../schedule/ClashBanner';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { RequestStatusBanner } from '../ui/RequestStatusBanner';
 import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
 

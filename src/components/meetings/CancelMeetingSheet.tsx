@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { RequestStatusBanner } from '@/components/ui/RequestStatusBanner';
 import type { Meeting } from '@/helpers/meetings/slots';
 import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
 import { useMeetingCancellation } from '@/hooks/meetings/useMeetingCancellation';
@@ -8,6 +7,7 @@ import { t } from '@/i18n';
 
 import { MeetingTimeRow } from './MeetingTimeRow';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { RequestStatusBanner } from '../ui/RequestStatusBanner';
 import { RowGroup } from '../ui/RowGroup';
 
 interface CancelMeetingSheetProps {

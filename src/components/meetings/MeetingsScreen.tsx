@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getEventPhase } from '@/helpers/events/eventDates';
 import { filterByDate, isBookable, type MeetingSlot } from '@/helpers/meetings/slots';
 import { joinDetails } from '@/helpers/text/joinDetails';
 import { formatZoneLabel } from '@/helpers/time/formatTime';
 import { sortByStartTime } from '@/helpers/time/timeRange';
 import { useNow } from '@/hooks/device/useDeviceState';
+import { useHasEventEnded } from '@/hooks/events/useHasEventEnded';
 import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
 import { useDateParam } from '@/hooks/meetings/useDateParam';
 import { useSlots } from '@/hooks/meetings/useSlots';
@@ -50,7 +50,7 @@ function SlotList({ exhibitorId }: { exhibitorId: string }): ReactNode {
   const freeSlots = daySlots.filter((slot) => isBookable(slot, now));
   const ownFreeSlots = freeSlots.filter(({ isOwnSlot }) => isOwnSlot);
   const teammateSlotCount = freeSlots.length - ownFreeSlots.length;
-  const hasEventEnded = getEventPhase(event, now) === 'ended';
+  const hasEventEnded = useHasEventEnded();
 
   return (
     <ListFrame

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RequestStatusBanner } from '@/components/ui/RequestStatusBanner';
 import { MS_PER_MINUTE } from '@/constants/time';
 import { formatTime } from '@/helpers/time/formatTime';
 import { useOwnExhibitorId } from '@/hooks/leads/useOwnExhibitorId';
@@ -15,6 +14,7 @@ import { StaffOnlyView } from '../leads/StaffOnlyView';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/FieldFrame';
+import { RequestStatusBanner } from '../ui/RequestStatusBanner';
 import { RowGroup } from '../ui/RowGroup';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollFrame } from '../ui/ScrollFrame';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { getEventPhase } from '@/helpers/events/eventDates';
 import { type BookableTime, filterByDate, groupByDayPart, listBookableTimes } from '@/helpers/meetings/slots';
 import { formatDayHeading, formatTimeRange } from '@/helpers/time/formatTime';
 import { useNow } from '@/hooks/device/useDeviceState';
+import { useHasEventEnded } from '@/hooks/events/useHasEventEnded';
 import { useDateParam } from '@/hooks/meetings/useDateParam';
 import { useSlots } from '@/hooks/meetings/useSlots';
 import { useScheduleItems } from '@/hooks/schedule/useScheduleItems';
@@ -92,7 +92,8 @@ interface NoTimesProps {
 }
 
 function NoTimes({ exhibitor, hasTimesOnOtherDays }: NoTimesProps): ReactNode {
-  if (getEventPhase(useEvent(), useNow()) === 'ended')
+  const hasEventEnded = useHasEventEnded();
+  if (hasEventEnded)
     return (
       <StatusView
         icon="history"

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ShareCalendarButton } from '@/components/calendar/ShareCalendarButton';
 import { createSessionEntry } from '@/helpers/calendar/calendarEntries';
 import { useContent } from '@/hooks/content/useContent';
 import { useSessionStar } from '@/hooks/schedule/useSessionStar';
@@ -13,6 +12,7 @@ import type { LoadState } from '@/types/loadState';
 import { SessionFacts } from './SessionFacts';
 import { SessionPills } from './SessionPills';
 import { SessionSpeakers } from './SessionSpeakers';
+import { ShareCalendarButton } from '../calendar/ShareCalendarButton';
 import { AttendanceBanner } from '../cpd/AttendanceBanner';
 import { ClashBanner } from '../schedule/ClashBanner';
 import { AppText } from '../ui/AppText';
@@ -23,7 +23,7 @@ import { MissingItem } from '../ui/MissingItem';
 import { Pill } from '../ui/Pill';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollFrame } from '../ui/ScrollFrame';
-import { Section } from '../ui/Section';
+import { TextSection } from '../ui/TextSection';
 
 export function SessionDetailScreen(): ReactNode {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
@@ -79,11 +79,7 @@ function SessionDetail({ session, loadState }: { session: Session; loadState: Lo
       <SessionFacts session={session} />
       {!isCancelled && <AttendanceBanner session={session} />}
       {!isCancelled && <ClashBanner timeRange={session} ownKeys={[session.id]} />}
-      {session.description !== '' && (
-        <Section title={t('program.about')}>
-          <AppText selectable>{session.description}</AppText>
-        </Section>
-      )}
+      <TextSection title={t('program.about')} text={session.description} />
       <SessionSpeakers speakerIds={session.speakerIds} />
     </ScrollFrame>
   );

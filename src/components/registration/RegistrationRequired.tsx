@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { getEventPhase } from '@/helpers/events/eventDates';
-import { useNow } from '@/hooks/device/useDeviceState';
+import { useHasEventEnded } from '@/hooks/events/useHasEventEnded';
 import { useRegistrations } from '@/hooks/registration/useRegistrations';
 import { t } from '@/i18n';
 import { useEvent } from '@/providers/contexts';
@@ -11,10 +10,10 @@ import { LoadBoundary } from '../ui/LoadBoundary';
 import { ScrollFrame } from '../ui/ScrollFrame';
 import { StatusView } from '../ui/StatusView';
 
-/** The content of a screen that needs an active registration when there is none. `reason` says what it unlocks. */
+/** The content of a screen that needs an active registration when there is none. `reason` says why it is needed. */
 export function RegistrationRequired({ reason }: { reason: string }): ReactNode {
   const event = useEvent();
-  const hasEnded = getEventPhase(event, useNow()) === 'ended';
+  const hasEnded = useHasEventEnded();
   const { data: registrations, loadState } = useRegistrations();
   const isCancelled = registrations.some(
     ({ eventId, status }) => eventId === event.id && status === 'cancelled',

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
-import { RequestStatusBanner } from '@/components/ui/RequestStatusBanner';
 import { findActiveRegistration } from '@/helpers/registration/findActiveRegistration';
 import { joinDetails } from '@/helpers/text/joinDetails';
 import { formatEventDates } from '@/helpers/time/formatTime';
@@ -20,6 +19,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { MissingItem } from '../ui/MissingItem';
+import { RequestStatusBanner } from '../ui/RequestStatusBanner';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { ScrollFrame } from '../ui/ScrollFrame';
 

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ShareCalendarButton } from '@/components/calendar/ShareCalendarButton';
 import { createItemEntry } from '@/helpers/calendar/calendarEntries';
 import { isMeeting } from '@/helpers/meetings/slots';
 import { findClashingItemIds } from '@/helpers/schedule/clashes';
@@ -17,6 +16,7 @@ import { ExactAlarmBanner } from './ExactAlarmBanner';
 import { MeetingRow } from './MeetingRow';
 import { ReminderBanner } from './ReminderBanner';
 import { StarredSessionRow } from './StarredSessionRow';
+import { ShareCalendarButton } from '../calendar/ShareCalendarButton';
 import { DayHeading } from '../program/DayHeading';
 import { ListFrame } from '../ui/ListFrame';
 import { ScreenHeader } from '../ui/ScreenHeader';

@@ -1,6 +1,7 @@
 import { MS_PER_MINUTE } from '@/constants/time';
-import type { ConnectionDeletion } from '@/helpers/contacts/contactChange';
 import type { CachedConnection } from '@/types/contacts';
+
+import type { ConnectionDeletion } from '../contacts/contactChange';
 
 /** The server caps `occurredAt` at its own time, so `createdAt` can precede the scan that created it. */
 const CLOCK_TOLERANCE_MS = MS_PER_MINUTE;

@@ -1,14 +1,9 @@
 import { t } from '@/i18n';
 import type { Event } from '@/types/api';
-import type { Person } from '@/types/contacts';
 
 import type { Contact } from './contact';
-import { joinDetails } from '../text/joinDetails';
+import { formatJobRole, formatRoleAndCompany } from '../registration/jobRoleText';
 import { formatTime } from '../time/formatTime';
-
-export function formatJobRole({ jobRole }: Pick<Person, 'jobRole'>): string {
-  return t(`registration.jobRoles.${jobRole}`);
-}
 
 export function formatContactTitle({ person, unresolvedScan }: Contact): string {
   if (person) return person.name;
@@ -18,7 +13,7 @@ export function formatContactTitle({ person, unresolvedScan }: Contact): string 
 }
 
 export function formatContactSubtitle({ person, rejection, createdAt }: Contact, event: Event): string {
-  if (person) return joinDetails(formatJobRole(person), person.company);
+  if (person) return formatRoleAndCompany(person);
   return rejection?.message ?? t('connections.savedAt', { time: formatTime(event, createdAt) });
 }
 

@@ -2,8 +2,9 @@ import { t } from '@/i18n';
 import type { Event, Schemas } from '@/types/api';
 
 import type { Contact } from './contact';
-import { formatContactTitle, formatJobRole } from './contactText';
+import { formatContactTitle } from './contactText';
 import type { CsvColumn } from '../csv/formatCsv';
+import { formatJobRole } from '../registration/jobRoleText';
 import { toLocalTime } from '../time/eventTime';
 
 export const PERSON_COLUMNS: CsvColumn<Contact>[] = [

@@ -1,6 +1,5 @@
 import { getCycle, groupByCycle } from './cpdCycles';
-import { createCpdRecord } from '../../../test/createCpdRecord';
-import { createEvent } from '../../../test/factories';
+import { createCpdRecord, createEvent } from '../../../test/factories';
 
 test.each([
   ['2025-11-30', '2022-12-01', '2025-11-30'],

@@ -1,7 +1,7 @@
 import type { CpdRecord } from './cpdRecords';
 import { parseDate } from '../time/eventTime';
 
-/** What the Dental Board of Australia asks for in each cycle. */
+/** The hours that the Dental Board of Australia requires in each cycle. */
 export const REQUIRED_HOURS = { total: 60, scientific: 48 };
 
 const CYCLE_YEARS = 3;

@@ -1,6 +1,11 @@
 import { listCategoryTotals, sumPlannedHours } from './cpdHours';
-import { createCpdRecord } from '../../../test/createCpdRecord';
-import { createScheduleItem, createSession, createTimeRange, toSydneyInstant } from '../../../test/factories';
+import {
+  createCpdRecord,
+  createScheduleItem,
+  createSession,
+  createTimeRange,
+  toSydneyInstant,
+} from '../../../test/factories';
 
 const NOW = new Date(toSydneyInstant('09:00'));
 
@@ -36,11 +41,11 @@ describe('sumPlannedHours', () => {
   test.each([
     ['is cancelled', createSession({ status: 'cancelled' })],
     ['has ended', createSession(createTimeRange('08:00', '09:00'))],
-  ])('leaves out a session that %s', (_description, session) => {
+  ])('omits a session that %s', (_description, session) => {
     expect(sumPlannedHours([session], [createScheduleItem(session)], [], NOW)).toBe(0);
   });
 
-  test('leaves out a session whose hours are already earned', () => {
+  test('omits a session whose hours are already earned', () => {
     const session = createSession();
     const attendance = [createCpdRecord({ sessionId: session.id })];
 

@@ -17,7 +17,7 @@ export function sumCategoryHours(records: CpdRecord[], category: CpdCategory): n
   return sumHours(records.filter((record) => record.category === category));
 }
 
-/** Leaves out a category that has no hours. */
+/** Omits a category that has no hours. */
 export function listCategoryTotals(records: CpdRecord[]): CategoryTotal[] {
   const totals = CPD_CATEGORIES.map((category) => ({ category, hours: sumCategoryHours(records, category) }));
   return totals.filter(({ hours }) => hours > 0);

@@ -1,6 +1,5 @@
 import { formatCertificates } from './formatCertificates';
-import { createCpdRecord } from '../../../test/createCpdRecord';
-import { createEvent, createRegistration } from '../../../test/factories';
+import { createCpdRecord, createEvent, createRegistration } from '../../../test/factories';
 
 const NOW = new Date('2027-03-20T14:00:00Z');
 

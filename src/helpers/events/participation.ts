@@ -1,7 +1,7 @@
-import { findActiveRegistration } from '@/helpers/registration/findActiveRegistration';
 import type { Event, Registration, StaffRole } from '@/types/api';
 
 import { getEventPhase } from './eventDates';
+import { findActiveRegistration } from '../registration/findActiveRegistration';
 
 type ParticipationStatus = Registration['status'] | StaffRole['role'] | 'none';
 

@@ -5,17 +5,13 @@ import type { LoadState } from '@/types/loadState';
 
 import type { KioskScan } from './admissions';
 import type { Roster } from './roster';
-import type { Attendee, Verdict } from './verdict';
+import type { Verdict } from './verdict';
 import { isShortCode } from '../scanner/shortCode';
 import { joinDetails } from '../text/joinDetails';
 import { getLocalDate, type TimeZone } from '../time/eventTime';
 import { formatRelativeToDay, formatShortDate, formatTimeRange } from '../time/formatTime';
 
 const MINUTES_PER_HOUR = 60;
-
-export function formatAttendeeDetails({ jobRole, company }: Attendee): string {
-  return joinDetails(t(`registration.jobRoles.${jobRole}`), company);
-}
 
 /** `Fri 19 · 10:00 – 11:00 am · Theatre A`; the date appears only when it is not today. */
 export function formatSessionDetails(zone: TimeZone, session: Session, now: Date): string {

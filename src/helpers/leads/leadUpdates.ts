@@ -3,7 +3,7 @@ import type { Connection, Lead } from '@/types/contacts';
 import { upsertById } from '../collections/upsertById';
 import type { ScanChange } from '../contacts/contactChange';
 
-// The server answers a write to a connection with the connection alone. These functions derive the
+// The server responds to a write to a connection with the connection alone. These functions derive the
 // change to its lead, so that a scan does not download the team's whole list.
 
 /** Returns `leads` with the lead that `scan` created or updated. `connection` is the server's response. */

@@ -27,13 +27,13 @@ test.each([
   expect(listRunPeriods(run, new Date(0))).toHaveLength(expectedCount);
 });
 
-test('a remainder shorter than one slot is left out', () => {
+test('a remainder shorter than one slot is omitted', () => {
   const periods = listRunPeriods({ ...createTimeRange('10:00', '12:00'), lengthMinutes: 45 }, NOW);
 
   expect(periods).toEqual([createTimeRange('10:00', '10:45'), createTimeRange('10:45', '11:30')]);
 });
 
-test('slots that have started are left out', () => {
+test('slots that have started are omitted', () => {
   const periods = listRunPeriods({ ...createTimeRange('08:00', '10:00'), lengthMinutes: 30 }, NOW);
 
   expect(periods).toEqual([createTimeRange('09:30', '10:00')]);

@@ -55,7 +55,7 @@ export function filterByDate<Item extends TimeRange>(zone: TimeZone, items: Item
   return items.filter(({ startsAt }) => getLocalDate(zone, startsAt) === date);
 }
 
-/** Leaves out a group that has no times. */
+/** Omits a group that has no times. */
 export function groupByDayPart(zone: TimeZone, times: BookableTime[]): DayPartGroup[] {
   const isMorning = ({ startsAt }: BookableTime): boolean => toLocalTime(zone, startsAt).hour() < 12;
   const groups: DayPartGroup[] = [

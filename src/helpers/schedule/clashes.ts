@@ -2,7 +2,7 @@ import type { ScheduleItem } from '@/types/api';
 
 import { isOverlapping, sortByStartTime, type TimeRange } from '../time/timeRange';
 
-/** Returns the items, cancelled ones aside, that overlap `range`. */
+/** Returns the items that overlap `range` and are not cancelled. */
 export function findOverlappingItems(items: ScheduleItem[], range: TimeRange): ScheduleItem[] {
   return items.filter((item) => item.status === 'scheduled' && isOverlapping(item, range));
 }

@@ -1,7 +1,7 @@
-import { applyScheduleSources } from '@/helpers/updates/scheduleChanges';
 import type { ScheduleItem, Session } from '@/types/api';
 
 import { applyStarChange, type StarChange } from './scheduleItems';
+import { applyScheduleSources } from '../updates/scheduleChanges';
 
 export function listStarredEventIds(changes: StarChange[]): string[] {
   return [...new Set(changes.flatMap(({ item }) => item?.eventId ?? []))];

@@ -1,5 +1,5 @@
 import { createSponsorGrid, findSponsorTier } from './sponsorTiers';
-import { createSponsor } from '../../../test/createSponsor';
+import { createSponsor } from '../../../test/factories';
 
 test('createSponsorGrid splits a tier into sorted rows and pads the last', () => {
   const sponsors = ['Opal', 'Banksia', 'Coral'].map((name) => createSponsor({ name, tier: 'gold' }));

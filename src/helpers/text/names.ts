@@ -5,7 +5,7 @@ export function removeHonorifics(name: string): string {
   return name.trim().replace(HONORIFICS, '');
 }
 
-/** Returns the first letters of the first two words of `name`, honorifics and `&` aside. */
+/** Returns the first letters of the first two words of `name`, ignoring honorifics and `&`. */
 export function getInitials(name: string): string {
   const words = removeHonorifics(name)
     .split(/[\s&+]+/)

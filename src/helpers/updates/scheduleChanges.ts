@@ -1,6 +1,6 @@
-import { t } from '@/i18n';
 import type { Exhibitor, ScheduleItem, Session } from '@/types/api';
 
+import { formatBooth } from '../exhibitors/formatBooth';
 import { hasEnded } from '../time/timeRange';
 
 /** A change to a schedule item that the user did not make. It is stored, so `kind` keeps its values. */
@@ -24,7 +24,7 @@ export function applyScheduleSources(
 ): ScheduleItem | null {
   if (item.sessionId === null) {
     const exhibitor = exhibitors.find(({ id }) => id === item.exhibitorId);
-    return exhibitor ? { ...item, location: t('updates.booth', { number: exhibitor.boothNumber }) } : item;
+    return exhibitor ? { ...item, location: formatBooth(exhibitor) } : item;
   }
   const session = sessions.find(({ id }) => id === item.sessionId);
   if (!session) return null;

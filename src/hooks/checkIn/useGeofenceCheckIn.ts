@@ -14,8 +14,7 @@ import { useServices } from '../device/useServices';
 const POSITION_TIMEOUT_MS = 20 * MS_PER_SECOND;
 
 export type GeofenceAttempt =
-  | { status: 'idle' | 'locating' | 'noFix' | 'permissionRefused' }
-  | { status: 'tooFar'; distanceMeters: number };
+  { status: 'idle' | 'locating' | 'noFix' | 'promptDenied' } | { status: 'tooFar'; distanceMeters: number };
 
 interface GeofenceCheckIn {
   attempt: GeofenceAttempt;
@@ -39,7 +38,7 @@ export function useGeofenceCheckIn(): GeofenceCheckIn {
   async function runAttempt(): Promise<GeofenceAttempt> {
     const promptResult = await location.requestPermission();
     setPermission(promptResult);
-    if (promptResult !== 'granted') return { status: 'permissionRefused' };
+    if (promptResult !== 'granted') return { status: 'promptDenied' };
 
     const position = await rejectAfterTimeout(location.getPosition(), POSITION_TIMEOUT_MS);
     const distanceMeters = calculateDistanceMeters(position, {
@@ -59,7 +58,7 @@ export function useGeofenceCheckIn(): GeofenceCheckIn {
     runAttempt().then(setAttempt, () => setAttempt({ status: 'noFix' }));
   }
 
-  // Android reports a permission that was refused only once as undetermined.
-  const wasRefused = attempt.status === 'permissionRefused' && permission !== 'granted';
-  return { attempt, isLocationDenied: permission === 'denied' || wasRefused, checkInByLocation };
+  // Android reports a permission that was denied only once as undetermined.
+  const wasPromptDenied = attempt.status === 'promptDenied' && permission !== 'granted';
+  return { attempt, isLocationDenied: permission === 'denied' || wasPromptDenied, checkInByLocation };
 }

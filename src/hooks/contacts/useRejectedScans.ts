@@ -1,38 +1,28 @@
-import { t } from '@/i18n';
 import { useEvent, useUserScope } from '@/providers/contexts';
 import { contactMutation } from '@/queries/connections/contactMutation';
 import { filterMutations } from '@/queries/mutationDefinition';
 
-import { useServices } from '../device/useServices';
-import { useToast } from '../ui/useToast';
+import { useRejectionActions } from '../sync/useQueue';
 
 interface RejectedScanActions {
-  resendScans: (badgeHash: string) => Promise<void>;
-  discardScans: (badgeHash: string) => Promise<void>;
+  resendScans: (badgeHash: string) => Promise<unknown>;
+  discardScans: (badgeHash: string) => Promise<unknown>;
 }
 
 /** One badge can have several rejected scans, because each edit of a pending connection is a scan. */
 export function useRejectedScans(): RejectedScanActions {
   const event = useEvent();
   const { queue } = useUserScope();
-  const { crashReporter } = useServices();
-  const showToast = useToast();
+  const { resendMutation, dismissRejection } = useRejectionActions();
 
-  async function updateScans(
-    badgeHash: string,
-    updateScan: (mutationId: string) => Promise<void>,
-  ): Promise<void> {
-    const scans = filterMutations(queue.store.getState().rejected, contactMutation).filter(
-      ({ payload }) => payload.eventId === event.id && payload.contactId === badgeHash,
-    );
-    await Promise.all(scans.map(({ id }) => updateScan(id))).catch((error) => {
-      crashReporter.reportError(error);
-      showToast({ message: t('common.saveFailed') });
-    });
+  function listMutationIds(badgeHash: string): string[] {
+    return filterMutations(queue.store.getState().rejected, contactMutation)
+      .filter(({ payload }) => payload.eventId === event.id && payload.contactId === badgeHash)
+      .map(({ id }) => id);
   }
 
   return {
-    resendScans: (badgeHash) => updateScans(badgeHash, (id) => queue.resendMutation(id)),
-    discardScans: (badgeHash) => updateScans(badgeHash, (id) => queue.dismissRejection(id)),
+    resendScans: (badgeHash) => Promise.all(listMutationIds(badgeHash).map(resendMutation)),
+    discardScans: (badgeHash) => Promise.all(listMutationIds(badgeHash).map(dismissRejection)),
   };
 }

@@ -1,4 +1,4 @@
-import { useStaffRole } from '@/hooks/auth/useCurrentUser';
+import { useStaffRole } from '../auth/useCurrentUser';
 
 export function useIsKioskStaff(): boolean {
   return useStaffRole()?.role === 'kioskStaff';

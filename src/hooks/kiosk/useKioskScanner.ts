@@ -6,7 +6,8 @@ import type { Verdict } from '@/helpers/kiosk/verdict';
 import type { Scan } from '@/helpers/scanner/scan';
 import { t } from '@/i18n';
 
-import { useScanRecorder, useVerdictFeedback } from './useScanRecorder';
+import { useScanRecorder } from './useScanRecorder';
+import { useVerdictFeedback } from './useVerdictFeedback';
 import { useExpiringState } from '../scanner/useExpiringState';
 import { useToast } from '../ui/useToast';
 
@@ -34,7 +35,7 @@ export function useKioskScanner(): KioskScanner {
         setVerdict(scanVerdict);
         playFeedback(scanVerdict);
       } else if (scanVerdict.status === 'notRegistered' || scanVerdict.status === 'saveFailed') {
-        // The panel now belongs to the next person.
+        // The panel already shows the verdict on a later scan.
         showToast({ message: t('kiosk.earlierBadge', { verdict: formatVerdictAnnouncement(scanVerdict) }) });
       }
     }

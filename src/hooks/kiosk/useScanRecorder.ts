@@ -1,22 +1,10 @@
-import { AccessibilityInfo } from 'react-native';
-
 import type { KioskScan } from '@/helpers/kiosk/admissions';
-import { formatVerdictAnnouncement } from '@/helpers/kiosk/kioskText';
 import { type Attendee, decideScan, type Verdict } from '@/helpers/kiosk/verdict';
 import { useEvent, useUserScope } from '@/providers/contexts';
 import { filterKioskScans, kioskScanMutation, verifyScan } from '@/queries/kiosk/kioskScanMutation';
-import type { HapticFeedback } from '@/services/deviceServices';
 
 import { useKioskDoor } from './useKioskDoor';
 import { useServices } from '../device/useServices';
-
-const VERDICT_HAPTICS: Record<Verdict['status'], HapticFeedback> = {
-  checkedIn: 'success',
-  checking: 'selection',
-  unverified: 'warning',
-  notRegistered: 'error',
-  saveFailed: 'error',
-};
 
 /** Each function resolves with `checkedIn` or `unverified` only once the scan is stored. */
 interface ScanRecorder {
@@ -69,13 +57,4 @@ export function useScanRecorder(): ScanRecorder {
   }
 
   return { recordBadge, recordAttendee };
-}
-
-/** Returns a function that plays a verdict's haptic and speaks it, also when it equals the previous verdict. */
-export function useVerdictFeedback(): (verdict: Verdict) => void {
-  const { playHaptic } = useServices();
-  return (verdict) => {
-    playHaptic(VERDICT_HAPTICS[verdict.status]);
-    AccessibilityInfo.announceForAccessibility(formatVerdictAnnouncement(verdict));
-  };
 }

@@ -30,7 +30,7 @@ export function useRegistrationForm(eventId: string, mode: RegistrationMode): Re
   const editedRegistration = mode === 'edit' ? findActiveRegistration(registrations, eventId) : undefined;
   const { control, handleSubmit, setError, setFocus } = useForm<RegistrationValues>({
     resolver: zodResolver(registrationSchema),
-    // Someone who has registered before does not type their details again.
+    // A new registration starts from the values of the latest one.
     defaultValues: getInitialValues(editedRegistration ?? registrations.at(-1)),
   });
   const { isDirty } = useFormState({ control });

@@ -1,12 +1,13 @@
 import { useQueries } from '@tanstack/react-query';
 
 import { listOwnEvents } from '@/helpers/events/participation';
-import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
-import { useNow } from '@/hooks/device/useDeviceState';
-import { useEvents, useSelectedEvent } from '@/hooks/events/useEvents';
-import { useRegistrations } from '@/hooks/registration/useRegistrations';
 import { useUserScope } from '@/providers/contexts';
 import { listOfflineQueries } from '@/queries/listOfflineQueries';
+
+import { useCurrentUser } from '../auth/useCurrentUser';
+import { useNow } from '../device/useDeviceState';
+import { useEvents, useSelectedEvent } from '../events/useEvents';
+import { useRegistrations } from '../registration/useRegistrations';
 
 /** Loads the selected event and the user's own events before their screens are opened. */
 export function useOfflinePreload(): void {

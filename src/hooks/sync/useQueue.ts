@@ -17,15 +17,33 @@ export function useEnqueue<Payload>(
   definition: MutationDefinition<Payload>,
 ): (payload: Payload) => Promise<string | null> {
   const { queue } = useUserScope();
+  const handleStorageError = useStorageErrorHandler();
+  return (payload) => queue.enqueueMutation(definition, payload).catch(handleStorageError);
+}
+
+/** Each action tells the user when it could not be stored, and never rejects. */
+interface RejectionActions {
+  resendMutation: (mutationId: string) => Promise<unknown>;
+  dismissRejection: (mutationId: string) => Promise<unknown>;
+}
+
+export function useRejectionActions(): RejectionActions {
+  const { queue } = useUserScope();
+  const handleStorageError = useStorageErrorHandler();
+  return {
+    resendMutation: (mutationId) => queue.resendMutation(mutationId).catch(handleStorageError),
+    dismissRejection: (mutationId) => queue.dismissRejection(mutationId).catch(handleStorageError),
+  };
+}
+
+function useStorageErrorHandler(): (error: unknown) => null {
   const { crashReporter } = useServices();
   const showToast = useToast();
-
-  return (payload) =>
-    queue.enqueueMutation(definition, payload).catch((error) => {
-      crashReporter.reportError(error);
-      showToast({ message: t('common.saveFailed') });
-      return null;
-    });
+  return (error) => {
+    crashReporter.reportError(error);
+    showToast({ message: t('common.saveFailed') });
+    return null;
+  };
 }
 
 /** Returns the unsent writes of one kind, oldest first. A screen applies them on top of the server's data. */

@@ -1,6 +1,6 @@
 export const program = {
   title: 'Program',
-  search: 'Search sessions, speakers, rooms',
+  search: 'Search the program',
   stream: { CPD: 'CPD', Business: 'Business', General: 'General' },
   cpdCategory: { scientific: 'Scientific', nonScientific: 'Non-scientific' },
   cpdHours_one: '1 CPD hour',

@@ -9,7 +9,6 @@ export const updates = {
     booked: '{{subject}} booked',
   },
   was: 'Was {{details}}',
-  booth: 'Booth {{number}}',
   dismiss: 'Dismiss this change',
   dismissAll: 'Dismiss all',
   moreChanges_one: '1 more change',

@@ -50,7 +50,7 @@ export class RosterCache {
     return this.store.getState().roster;
   }
 
-  /** Replaces every entry, so that rows which the server has lost leave the roster too. Never rejects. */
+  /** Replaces every entry, which also removes those that are absent on the server. Never rejects. */
   downloadRoster(): Promise<void> {
     return this.runFetch('all', () => this.fetchAllEntries());
   }

@@ -6,7 +6,7 @@ import type { Session } from '@/types/api';
 import { loadPersistedStore } from '../loadPersistedStore';
 import { getCachePrefix } from '../storageKeys';
 
-/** The door at which the kiosk scans. It outlives a restart, which would otherwise cost attendees CPD hours. */
+/** The door at which the kiosk scans. It is persisted, so that attendance is still recorded after a restart. */
 interface DoorState {
   /** The session as it was when staff selected it. Null at the main entrance. */
   selectedSession: Session | null;

@@ -35,7 +35,7 @@ export class LiveConnection {
 
   constructor(private readonly options: LiveConnectionOptions) {}
 
-  /** Replaces an open socket, because one that predates a network change can be dead without having closed. */
+  /** Replaces an open socket, because one that predates a network change can be half-open. */
   connect(): void {
     this.disconnect();
     this.backoffMs = INITIAL_BACKOFF_MS;
@@ -87,7 +87,7 @@ export class LiveConnection {
   }
 }
 
-/** Returns null for a message that this release does not know. */
+/** Returns null for a malformed message or an unknown `type`. */
 function parseMessage(text: string): ServerMessage | null {
   try {
     return messageSchema.parse(JSON.parse(text));

@@ -1,6 +1,6 @@
 import { shallow as isShallowEqual } from 'zustand/shallow';
 
-import { mergeItems } from '@/helpers/updates/mergeItems';
+import { mergeItems } from '@/helpers/collections/mergeItems';
 import { applyScheduleSources, type ScheduleSources } from '@/helpers/updates/scheduleChanges';
 import type { MutationContext } from '@/queries/mutationDefinition';
 import { createScheduleQuery } from '@/queries/schedule/scheduleQuery';

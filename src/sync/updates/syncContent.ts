@@ -1,7 +1,7 @@
 import { ApiError } from '@/api/errors';
 import { type ContentChanges, fetchContentChanges } from '@/api/updates';
+import { mergeItems } from '@/helpers/collections/mergeItems';
 import { upsertById } from '@/helpers/collections/upsertById';
-import { mergeItems } from '@/helpers/updates/mergeItems';
 import { CONTENT_KINDS, createContentQuery } from '@/queries/content/contentQuery';
 import {
   getListRevision,

@@ -3,7 +3,6 @@ import type { User } from '@/types/api';
 import type { FakeContacts } from '../FakeContacts';
 import type { FakeData } from '../FakeData';
 import { type FakeRouter, HttpError, requireFound } from '../FakeRouter';
-import { requireExhibitor } from '../requireExhibitor';
 
 function isStaffOf(user: User, exhibitorId: string) {
   return user.roles.some((role) => role.exhibitorId === exhibitorId);
@@ -47,7 +46,7 @@ export function addLeadRoutes(router: FakeRouter, data: FakeData, contacts: Fake
   );
 
   router.addRoute('put', '/contact-requests/{exhibitorId}', ({ user, params: { exhibitorId } }) => {
-    const attendee = data.requireRegistration(user, requireExhibitor(data, exhibitorId).eventId);
+    const attendee = data.requireRegistration(user, data.requireExhibitor(exhibitorId).eventId);
     contacts.recordLead(exhibitorId, attendee, {
       kind: 'contactRequest',
       occurredAt: new Date().toISOString(),

@@ -8,7 +8,6 @@ import type { Registration, User } from '@/types/api';
 
 import type { FakeData } from '../FakeData';
 import { type FakeRouter, HttpError, requireFound } from '../FakeRouter';
-import { requireExhibitor } from '../requireExhibitor';
 
 interface SlotRow extends TimeRange {
   id: string;
@@ -32,7 +31,7 @@ export function addMeetingRoutes(router: FakeRouter, data: FakeData) {
   }
 
   function bookSlot(slot: SlotRow, registration: Registration) {
-    const exhibitor = requireExhibitor(data, slot.exhibitorId);
+    const exhibitor = data.requireExhibitor(slot.exhibitorId);
     const item = createMeetingItem(slot, exhibitor, registration.userId, new Date());
     slot.booking = registration;
     data.meetingItems.push(item, { ...item, userId: slot.publisherId, title: formatFullName(registration) });
@@ -71,7 +70,7 @@ export function addMeetingRoutes(router: FakeRouter, data: FakeData) {
 
   router.addRoute('put', '/meeting-slots/{id}/booking', ({ user, params }) => {
     const slot = requireFound(slotsById.get(params.id), 'slot_not_found', 'That time is no longer offered.');
-    const registration = data.requireRegistration(user, requireExhibitor(data, slot.exhibitorId).eventId);
+    const registration = data.requireRegistration(user, data.requireExhibitor(slot.exhibitorId).eventId);
     if (!slot.booking) bookSlot(slot, registration);
     if (slot.booking?.id !== registration.id) {
       const message = 'Someone else has booked that time. Choose another.';

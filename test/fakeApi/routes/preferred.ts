@@ -2,7 +2,6 @@ import type { Schemas } from '@/types/api';
 
 import type { FakeData } from '../FakeData';
 import type { FakeRouter } from '../FakeRouter';
-import { requireExhibitor } from '../requireExhibitor';
 
 export function addPreferredRoutes(router: FakeRouter, data: FakeData) {
   const rowsByKey = new Map<string, Schemas['PreferredExhibitor']>();
@@ -12,7 +11,7 @@ export function addPreferredRoutes(router: FakeRouter, data: FakeData) {
   }
 
   function addPreferred(exhibitorId: string, user = data.user) {
-    const { eventId } = requireExhibitor(data, exhibitorId);
+    const { eventId } = data.requireExhibitor(exhibitorId);
     const row = { userId: user.id, eventId, exhibitorId, createdAt: new Date().toISOString() };
     rowsByKey.set(`${user.id}/${exhibitorId}`, row);
     return row;

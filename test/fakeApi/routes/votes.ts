@@ -4,7 +4,6 @@ import type { Event, Schemas } from '@/types/api';
 
 import type { FakeData } from '../FakeData';
 import { type FakeRouter, HttpError } from '../FakeRouter';
-import { requireExhibitor } from '../requireExhibitor';
 
 export function addVoteRoutes(router: FakeRouter, data: FakeData) {
   const votesByKey = new Map<string, Schemas['Vote']>();
@@ -15,7 +14,7 @@ export function addVoteRoutes(router: FakeRouter, data: FakeData) {
 
   /** Stores a vote without checking the voting window or the registration. */
   function addVote(exhibitorId: string, user = data.user) {
-    const { eventId, boothSize } = requireExhibitor(data, exhibitorId);
+    const { eventId, boothSize } = data.requireExhibitor(exhibitorId);
     const castAt = new Date().toISOString();
     const vote = { id: randomUUID(), userId: user.id, eventId, boothSize, exhibitorId, castAt };
     votesByKey.set(`${user.id}/${eventId}/${boothSize}`, vote);
@@ -27,7 +26,7 @@ export function addVoteRoutes(router: FakeRouter, data: FakeData) {
   );
 
   router.addRoute('put', '/votes', ({ user, body: { exhibitorId } }) => {
-    const { eventId } = requireExhibitor(data, exhibitorId);
+    const { eventId } = data.requireExhibitor(exhibitorId);
     data.requireRegistration(user, eventId);
     const storedVote = listVotes(user).find((vote) => vote.exhibitorId === exhibitorId);
     if (storedVote) return storedVote;
