@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import type { Registration } from '@/types/api';
+
 import { enterShortCode, queryCamera, scanQrCode } from '../camera';
 import { toSydneyInstant } from '../factories';
-import { advanceTime, pressButton, runAndSettle, signInAs, typeText } from '../interactions';
+import { advanceTime, listTexts, pressButton, runAndSettle, signInAs, typeText } from '../interactions';
 import { parseCsv } from '../parseCsv';
 import { TestApp } from '../TestApp';
 
@@ -87,11 +89,13 @@ describe('scanning', () => {
     ]);
   });
 
-  test('ignores the own badge, scanned or typed', async () => {
+  test.each([
+    ['scanned', ({ badgeToken }: Registration) => scanQrCode(badgeToken)],
+    ['typed', ({ badgeCode }: Registration) => enterShortCode(badgeCode.toLowerCase())],
+  ])('ignores the own badge when it is %s', async (_method, enterBadge) => {
     const { contacts, ownBadge } = await openScanner();
 
-    await scanQrCode(ownBadge.badgeToken);
-    await enterShortCode(ownBadge.badgeCode.toLowerCase());
+    await enterBadge(ownBadge);
 
     expect(screen.getByText('That’s your own badge.')).toBeVisible();
     expect(contacts.connections).toEqual([]);
@@ -370,7 +374,7 @@ describe('Connections', () => {
   test('groups people by day in the event’s zone, newest first', async () => {
     await openList();
 
-    const texts = screen.getAllByText(/March|Liam Walsh|Hanh/).map(({ props }) => props.children);
+    const texts = listTexts(/March|Liam Walsh|Hanh/);
 
     expect(texts).toEqual([
       'Today · Thu 18 March · Sydney time',
@@ -409,6 +413,19 @@ describe('Connections', () => {
     await pressButton('Try again');
 
     expect(screen.getByText('No connections yet')).toBeVisible();
+  });
+
+  test('offers no export while only a new scan has loaded', async () => {
+    const { app, liam } = createAttendeeApp();
+    app.api.setErrorResponse({ status: 503, body: '', requestPattern: /GET \/connections/ });
+    await app.launchSignedIn('/connections');
+
+    await pressButton('Scan a badge');
+    await scanQrCode(liam.badgeToken);
+    await pressButton('Done');
+
+    expect(screen.getByText('Liam Walsh')).toBeVisible();
+    expect(screen.queryByLabelText('Export all as CSV')).toBeNull();
   });
 
   test('exports everyone as CSV while offline and searching', async () => {

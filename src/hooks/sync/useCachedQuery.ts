@@ -26,7 +26,8 @@ export function useCachedQuery<Data>(definition: QueryDefinition<Data>): QueryRe
   return {
     data,
     loadState: {
-      status: data === undefined ? statusWithoutData : 'ready',
+      // Before the first fetch, `data` can hold the responses to writes, which are only a part of it.
+      status: dataUpdatedAt === 0 ? statusWithoutData : 'ready',
       updatedAt: dataUpdatedAt,
       refreshData,
     },

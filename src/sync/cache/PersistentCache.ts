@@ -54,7 +54,7 @@ export class PersistentCache {
 
     await this.queryClient.cancelQueries(filters);
     // "Last updated" describes the whole query, so a change to one item keeps the timestamp.
-    this.queryClient.setQueryData(queryKey, update, { updatedAt: state?.dataUpdatedAt });
+    this.queryClient.setQueryData(queryKey, update, { updatedAt: state?.dataUpdatedAt ?? 0 });
     // `setQueryData` marks the query as fresh, which would skip a refetch that was still due.
     if (needsFetch || state.isInvalidated) {
       void this.queryClient.invalidateQueries({ ...filters, refetchType: needsFetch ? 'active' : 'none' });
