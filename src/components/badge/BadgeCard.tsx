@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { formatJobRole } from '@/helpers/registration/jobRoleText';
 import { formatFullName } from '@/helpers/text/names';
 import { formatRelativeToDay } from '@/helpers/time/formatTime';
 import { useNow } from '@/hooks/device/useDeviceState';
@@ -25,7 +26,7 @@ export function BadgeCard({ registration }: { registration: Registration }): Rea
   const now = useNow();
   const { width, height } = useWindowDimensions();
   const qrSize = Math.floor(Math.min(MAX_QR_SIZE, width - HORIZONTAL_MARGINS, height * MAX_HEIGHT_FRACTION));
-  const { badgeCode, badgeToken, checkedInAt, company, jobRole } = registration;
+  const { badgeCode, badgeToken, checkedInAt, company } = registration;
   const name = formatFullName(registration);
 
   return (
@@ -68,7 +69,7 @@ export function BadgeCard({ registration }: { registration: Registration }): Rea
       </View>
       <View className="w-full bg-primary-background p-3.5">
         <AppText color="primary" className="text-center font-bold uppercase tracking-[2px]">
-          {t(`registration.jobRoles.${jobRole}`)}
+          {formatJobRole(registration)}
         </AppText>
       </View>
     </View>

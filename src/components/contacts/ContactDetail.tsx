@@ -38,7 +38,7 @@ export function ContactDetail({ contact, loadState, extraAction }: ContactDetail
 
   return (
     <ScrollFrame
-      hero={
+      headerPanel={
         <>
           <ContactHeading contact={contact} />
           <View className="mt-1 flex-row">

@@ -33,7 +33,7 @@ export function ExhibitorDetailScreen(): ReactNode {
 
   return (
     <ScrollFrame
-      hero={<ExhibitorHeading exhibitor={exhibitor} />}
+      headerPanel={<ExhibitorHeading exhibitor={exhibitor} />}
       footer={<RequestContactButton exhibitor={exhibitor} />}
     >
       <ScreenHeader background="card" />

@@ -57,7 +57,7 @@ export function MeetingDetailScreen(): ReactNode {
 
   return (
     <ScrollFrame
-      hero={
+      headerPanel={
         <>
           <View className="flex-row">
             <MeetingPill />

@@ -46,7 +46,7 @@ function SessionDetail({ session, loadState }: { session: Session; loadState: Lo
 
   return (
     <ScrollFrame
-      hero={
+      headerPanel={
         <>
           <View className="flex-row flex-wrap gap-1.5">
             <SessionPills session={session} />

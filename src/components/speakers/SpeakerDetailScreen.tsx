@@ -28,7 +28,7 @@ export function SpeakerDetailScreen(): ReactNode {
 
   return (
     <ScrollFrame
-      hero={
+      headerPanel={
         <ProfileHeading
           kind="person"
           name={speaker.name}

@@ -33,7 +33,7 @@ export function SponsorDetailScreen(): ReactNode {
   const { name, logoUrl, tier, blurb, exhibitor } = sponsor;
   return (
     <ScrollFrame
-      hero={
+      headerPanel={
         <ProfileHeading kind="company" name={name} imageUrl={logoUrl} pills={<SponsorPill tier={tier} />} />
       }
     >

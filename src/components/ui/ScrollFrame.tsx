@@ -13,14 +13,14 @@ const KEYBOARD_CLEARANCE = 72;
 
 interface ScrollFrameProps {
   /** A panel that continues the navigation header. Pair it with `<ScreenHeader background="card" />`. */
-  hero?: ReactNode;
+  headerPanel?: ReactNode;
   /** Buttons fixed below the content. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of a form or detail screen. It keeps the focused input and the footer above the keyboard. */
-export function ScrollFrame({ hero, footer, children }: ScrollFrameProps): ReactNode {
+export function ScrollFrame({ headerPanel, footer, children }: ScrollFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(insets.bottom);
   // With large text, the footer and the keyboard together would leave no room for the input.
@@ -33,11 +33,11 @@ export function ScrollFrame({ hero, footer, children }: ScrollFrameProps): React
         bottomOffset={KEYBOARD_CLEARANCE + coveredHeight}
         keyboardShouldPersistTaps="handled"
       >
-        {hero ? (
+        {headerPanel ? (
           <View className="gap-3 rounded-b-3xl bg-card px-4 pb-5 pt-1">
             {/* Fills the gap that opens above the panel when iOS overscrolls. */}
             <View className="absolute inset-x-0 -top-96 h-96 bg-card" />
-            {hero}
+            {headerPanel}
           </View>
         ) : null}
         <View className="gap-3 p-4">{children}</View>
