@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { formatDay, formatTimeRange, formatZoneLabel } from '@/helpers/time/formatTime';
+import { formatDayHeading, formatTimeRange } from '@/helpers/time/formatTime';
+import { useNow } from '@/hooks/device/useDeviceState';
 import { t } from '@/i18n';
 import { useEvent } from '@/providers/contexts';
 import type { Session } from '@/types/api';
@@ -11,12 +12,13 @@ import { RowGroup } from '../ui/RowGroup';
 
 export function SessionFacts({ session }: { session: Session }): ReactNode {
   const event = useEvent();
+  const now = useNow();
   return (
     <RowGroup>
       <ListRow
         leading={<IconTile icon="clock" />}
-        title={`${formatDay(event, session.startsAt)}, ${formatTimeRange(event, session)}`}
-        subtitle={formatZoneLabel(event, session.startsAt)}
+        title={formatTimeRange(event, session)}
+        subtitle={formatDayHeading(event, session.startsAt, now)}
       />
       <ListRow
         leading={<IconTile icon="location" />}
