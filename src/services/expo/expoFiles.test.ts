@@ -1,6 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { expoFiles } from './expoFiles';
+
+const DIRECTORY_WITHOUT_BACKUP = Platform.OS === 'ios' ? Paths.cache : Paths.document;
 
 // jest-expo replaces the native module with the in-memory file system that expo-file-system ships.
 afterEach(() => expoFiles.deleteAllFiles());
@@ -15,7 +18,7 @@ test('writeFile replaces the content and leaves no temporary file', async () => 
   await expoFiles.writeFile('roster', 'Zoë Nguyễn');
 
   expect(await expoFiles.readFile('roster')).toBe('Zoë Nguyễn');
-  expect(new Directory(Paths.document, 'user-data').list()).toHaveLength(1);
+  expect(new Directory(DIRECTORY_WITHOUT_BACKUP, 'user-data').list()).toHaveLength(1);
 });
 
 test('a failed writeFile keeps the previous content', async () => {

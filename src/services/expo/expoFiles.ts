@@ -1,9 +1,11 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { FileService } from '../fileService';
 
 function getDirectory(): Directory {
-  return new Directory(Paths.document, 'user-data');
+  // A roster must not outlive its event in a backup. iOS backs up documents; Android backups are disabled.
+  return new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'user-data');
 }
 
 export const expoFiles: FileService = {
