@@ -52,7 +52,7 @@ test('sign-in, registration and planning', async ({ openPhone, mailbox, signInTo
   await captureScreen(phone, 'main/13-home');
   await pressTab(phone, 'Program');
   await setOffline(phone, true);
-  await getField(phone, 'Search sessions, speakers, rooms').fill('zzz');
+  await getField(phone, 'Search the program').fill('zzz');
   await captureScreen(phone, 'main/14-program-offline-no-results');
   await pressTab(phone, 'Home');
   await pressButton(phone, 'Settings');

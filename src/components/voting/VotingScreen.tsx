@@ -4,9 +4,9 @@ import { useNeedsRegistration } from '@/hooks/voting/useNeedsRegistration';
 import { useVotingPhase } from '@/hooks/voting/useVotingPhase';
 import { t } from '@/i18n';
 
+import { VoteForm } from './VoteForm';
 import { RegistrationRequired } from '../registration/RegistrationRequired';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { VoteForm } from './VoteForm';
 
 export function VotingScreen(): ReactNode {
   const phase = useVotingPhase();

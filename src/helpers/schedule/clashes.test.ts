@@ -31,14 +31,12 @@ test('a cancelled item clashes with nothing', () => {
 });
 
 test('findClashingItemIds agrees with a comparison of every pair', () => {
-  const itemArbitrary = fc
-    .tuple(fc.nat(40), fc.integer({ min: 1, max: 10 }))
-    .map(([start, duration]) =>
-      createScheduleItem({
-        startsAt: new Date(start).toISOString(),
-        endsAt: new Date(start + duration).toISOString(),
-      }),
-    );
+  const itemArbitrary = fc.tuple(fc.nat(40), fc.integer({ min: 1, max: 10 })).map(([start, duration]) =>
+    createScheduleItem({
+      startsAt: new Date(start).toISOString(),
+      endsAt: new Date(start + duration).toISOString(),
+    }),
+  );
 
   fc.assert(
     fc.property(fc.array(itemArbitrary), (items) => {

@@ -1,5 +1,5 @@
-import type { ApiClient } from '@/api/client';
 import { fetchCurrentUser } from '@/api/auth';
+import type { ApiClient } from '@/api/client';
 import type { User } from '@/types/api';
 
 import { defineQuery, type QueryDefinition, USER_SCOPE } from '../queryDefinition';
