@@ -4,7 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { formatJobRole } from '@/helpers/registration/jobRoleText';
 import { formatFullName } from '@/helpers/text/names';
-import { formatRelativeToDay } from '@/helpers/time/formatTime';
+import { appendZoneLabel, formatRelativeToDay } from '@/helpers/time/formatTime';
 import { useNow } from '@/hooks/device/useDeviceState';
 import { t } from '@/i18n';
 import { useEvent } from '@/providers/contexts';
@@ -63,7 +63,9 @@ export function BadgeCard({ registration }: { registration: Registration }): Rea
           <Pill
             tone="success"
             icon="checkCircle"
-            label={t('badge.checkedIn', { time: formatRelativeToDay(event, checkedInAt, now) })}
+            label={t('badge.checkedIn', {
+              time: appendZoneLabel(formatRelativeToDay(event, checkedInAt, now), event, checkedInAt),
+            })}
           />
         )}
       </View>
