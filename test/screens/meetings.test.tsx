@@ -405,6 +405,18 @@ describe('exhibitor staff', () => {
     expect(screen.getByText('Liam Walsh')).toBeVisible();
   });
 
+  test('a revoked role leaves no booked attendee in storage', async () => {
+    const { app, exhibitor } = createStaffApp();
+    app.api.meetings.bookSlot(app.api.meetings.addSlot(exhibitor.id, SLOT_TIME), addOtherAttendee(app));
+    await app.launchSignedIn('/meetings');
+    app.api.setErrorResponse({ status: 503, body: '', requestPattern: /GET .*meeting-slots/ });
+
+    app.data.user.roles = [];
+    await app.resumeApp();
+
+    expect([...app.device.storage.entries.values()].join()).not.toContain('Walsh');
+  });
+
   test('an attendee who opens the staff screen is told where their meetings are', async () => {
     await new TestApp().launchSignedIn('/meetings');
 

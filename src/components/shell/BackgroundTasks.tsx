@@ -1,7 +1,7 @@
 import { useDeferredLink } from '@/hooks/auth/useDeferredLink';
 import { useTodaysEventSelection } from '@/hooks/events/useTodaysEventSelection';
+import { useRevokedRoleCleanup } from '@/hooks/exhibitors/useRevokedRoleCleanup';
 import { useRosterSync } from '@/hooks/kiosk/useRosterSync';
-import { useRevokedLeadsCleanup } from '@/hooks/leads/useRevokedLeadsCleanup';
 import { useNotificationTaps } from '@/hooks/schedule/useNotificationTaps';
 import { useReminderSync } from '@/hooks/schedule/useReminderSync';
 import { useBackgroundSync } from '@/hooks/sync/useBackgroundSync';
@@ -15,7 +15,7 @@ export function BackgroundTasks(): null {
   useReminderSync();
   useNotificationTaps();
   useDeferredLink();
-  useRevokedLeadsCleanup();
+  useRevokedRoleCleanup();
   useRosterSync();
   return null;
 }
