@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // The phone is in Perth in every test, so a time formatted in the device's zone fails its assertion.
 process.env.TZ = 'Australia/Perth';
 
@@ -29,6 +31,8 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // Jest's default leaves one of two cores idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
 };
